@@ -1,0 +1,54 @@
+/** Packages that ship only ES modules or untranspiled source. Each entry is a name prefix. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@noble',
+  '@op-engineering',
+  'color',
+  'dinero.js',
+  'kysely',
+  'leven',
+  'p-limit',
+  'yocto-queue',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx', '**/src/phone/**/*.test.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/all-tests.ts',
+      '<rootDir>/test/setup/phone-tests.ts',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts', '!**/src/phone/**'],
+      transform: { '\\.[cm]?[jt]sx?$': 'babel-jest' },
+      setupFilesAfterEnv: ['<rootDir>/test/setup/all-tests.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

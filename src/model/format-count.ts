@@ -1,0 +1,4 @@
+/** `formatCount(2, 'receipt')` is "2 receipts". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,28 @@
+import { DIRECTORIES } from '../model/directories';
+import type { Files } from '../ports/files';
+import type { Db } from './schema';
+
+const RECEIPT_DIRECTORIES = [DIRECTORIES.images, DIRECTORIES.thumbnails, DIRECTORIES.originals];
+
+/** The paths that rows refer to: those of one receipt, or without `receiptId`, all of them. */
+export async function listReferencedPaths(db: Db, receiptId?: string): Promise<string[]> {
+  let query = db.selectFrom('receiptImages').select(['filePath', 'thumbnailPath', 'originalPath']);
+  if (receiptId !== undefined) query = query.where('receiptId', '=', receiptId);
+  const rows = await query.execute();
+  return rows.flatMap((row) => Object.values(row)).filter((path) => path !== null);
+}
+
+/** Removes files that no row refers to. Never rejects: the start-up sweep retries a failure. */
+export async function discardFiles(files: Files, paths: readonly string[]): Promise<void> {
+  await Promise.allSettled(paths.map((path) => files.remove(path)));
+}
+
+/** Removes what a crash left between a file write and its row, or a row's deletion and its file's. */
+export async function removeOrphanedFiles(db: Db, files: Files): Promise<void> {
+  const referencedPaths = new Set(await listReferencedPaths(db));
+  for (const directory of RECEIPT_DIRECTORIES) {
+    const paths = (await files.listNames(directory)).map((name) => `${directory}/${name}`);
+    const orphanedPaths = paths.filter((path) => !referencedPaths.has(path));
+    await discardFiles(files, orphanedPaths);
+  }
+}

@@ -1,0 +1,19 @@
+import { deleteReceiptRow } from '../storage/receipts';
+import { discardFiles, listReferencedPaths } from '../storage/stored-files';
+import { runInTransaction } from '../storage/transaction';
+import type { Services } from './services';
+
+/** Deletes the rows first, so that a crash never leaves a row whose file is missing. */
+export async function deleteReceipts(
+  { db, files }: Pick<Services, 'db' | 'files'>,
+  receiptIds: readonly string[],
+): Promise<void> {
+  const paths: string[] = [];
+  await runInTransaction(db, async (transaction) => {
+    for (const receiptId of receiptIds) {
+      paths.push(...(await listReferencedPaths(transaction, receiptId)));
+      await deleteReceiptRow(transaction, receiptId);
+    }
+  });
+  await discardFiles(files, paths);
+}

@@ -1,0 +1,29 @@
+import initializeSqlJs from 'sql.js';
+import { StorageFullError } from '../../src/model/errors';
+import type { Database } from '../../src/ports/database';
+
+export interface TestDatabase extends Database {
+  /** Returns the database file and reopens it, which ends any transaction and resets pragmas. */
+  exportBytes(): Uint8Array;
+}
+
+/** Real SQLite in memory: empty, or opened from the bytes of a database file. */
+export async function createTestDatabase(fileBytes?: Uint8Array): Promise<TestDatabase> {
+  const sqlJs = await initializeSqlJs();
+  const connection = new sqlJs.Database(fileBytes);
+  return {
+    async execute(sql, parameters = []) {
+      const statement = connection.prepare(sql, [...parameters]);
+      try {
+        const rows = [];
+        while (statement.step()) rows.push(statement.getAsObject());
+        return rows;
+      } catch (cause) {
+        throw String(cause).includes('disk is full') ? new StorageFullError({ cause }) : cause;
+      } finally {
+        statement.free();
+      }
+    },
+    exportBytes: () => connection.export(),
+  };
+}

@@ -1,0 +1,38 @@
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CaptureScreen } from './screens/capture/capture-screen';
+import { ExportScreen } from './screens/export/export-screen';
+import { IncomingFilesListener } from './screens/imports/incoming-files-listener';
+import { ListScreen } from './screens/list/list-screen';
+import { ReviewScreen } from './screens/review/review-screen';
+import { useCategories, useSettings } from './screens/shared/queries';
+import type { RouteParams } from './screens/shared/routes';
+import { useAppTheme } from './ui/theme';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function Navigator({ linking }: { linking?: LinkingOptions<RouteParams> }) {
+  const { navigationTheme } = useAppTheme();
+  // Subscribing here keeps both queries loaded, so that no screen suspends on them.
+  useSettings();
+  useCategories();
+  return (
+    <NavigationContainer linking={linking} theme={navigationTheme}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShadowVisible: false,
+          headerBackButtonDisplayMode: 'minimal',
+          headerBackButtonMenuEnabled: false,
+          // From iOS 26 the back swipe starts anywhere, which would conflict with pagers.
+          fullScreenGestureEnabled: false,
+        }}
+      >
+        <Stack.Screen name="List" component={ListScreen} options={{ title: 'Receipts' }} />
+        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+      </Stack.Navigator>
+      <IncomingFilesListener />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,16 @@
+const { mkdir, writeFile } = require('node:fs/promises');
+const path = require('node:path');
+const { withDangerousMod } = require('expo/config-plugins');
+
+/** Writes `content` to `relativePath` in the generated Android project. */
+module.exports = function withAndroidFile(config, { relativePath, content }) {
+  return withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const filePath = path.join(modConfig.modRequest.platformProjectRoot, relativePath);
+      await mkdir(path.dirname(filePath), { recursive: true });
+      await writeFile(filePath, content);
+      return modConfig;
+    },
+  ]);
+};

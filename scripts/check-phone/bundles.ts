@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { runExpo } from '../../dev/server/expo-cli';
+
+const EXPORT_DIRECTORY = 'build/phone';
+
+async function listBundledModules(platform: string): Promise<string[]> {
+  const directory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
+  const mapName = (await readdir(directory)).find((name) => name.endsWith('.hbc.map'));
+  assert.ok(mapName, `${directory} has no source map of a Hermes bundle`);
+  const sourceMap = JSON.parse(await readFile(path.join(directory, mapName), 'utf8'));
+  return (sourceMap as { sources: string[] }).sources;
+}
+
+/** Exports both Hermes bundles, and asserts that they hold the adapters and no development code. */
+export async function checkBundles(): Promise<void> {
+  await runExpo([
+    'export',
+    '-p',
+    'android',
+    '-p',
+    'ios',
+    '--source-maps',
+    '--output-dir',
+    EXPORT_DIRECTORY,
+  ]);
+  for (const platform of ['android', 'ios']) {
+    const modules = await listBundledModules(platform);
+    assert.ok(modules.includes('/src/phone/database.ts'), `The ${platform} bundle has no adapters`);
+    const developmentModules = modules.filter((name) => /^\/(dev|test|bench|scripts)\//.test(name));
+    assert.deepEqual(developmentModules, [], `The ${platform} bundle holds development modules`);
+  }
+}

@@ -1,0 +1,73 @@
+import { Linking, Platform } from 'react-native';
+import ImagePicker, { type Image } from 'react-native-image-crop-picker';
+import { PermissionDeniedError, StorageFullError, UserFacingError } from '../model/errors';
+import type { Camera } from '../ports/camera';
+import type { PickedFile } from '../ports/files';
+import { getErrorCode } from './error-code';
+
+const MAX_SIDE = 4000;
+/** On Android 9 and older, the picker returns the user's own gallery file, which must stay. */
+const PICKER_COPY_PATH =
+  /\/react-native-image-crop-picker\/|\/Android\/data\/[^/]+\/(cache\/temp|files\/Pictures)\//;
+
+function getPickerOptions() {
+  // Android must not compress: it would leave the full-size copy behind without returning its path.
+  if (Platform.OS === 'android') return { mediaType: 'photo' } as const;
+  return {
+    mediaType: 'photo',
+    forceJpg: true,
+    compressImageQuality: 0.92,
+    compressImageMaxWidth: MAX_SIDE,
+    compressImageMaxHeight: MAX_SIDE,
+  } as const;
+}
+
+function convertImage(image: Image): PickedFile {
+  // The path is never percent-encoded. It is bare on iOS and has the prefix on Android.
+  const filePath = image.path.replace(/^file:\/\//, '');
+  return {
+    uri: `file://${filePath.split('/').map(encodeURIComponent).join('/')}`,
+    name: image.filename ?? 'Photo',
+    byteCount: image.size,
+    async release() {
+      if (!PICKER_COPY_PATH.test(filePath)) return;
+      await Promise.allSettled([ImagePicker.cleanSingle(filePath)]);
+    },
+  };
+}
+
+async function runPicker(openPicker: () => Promise<Image[]>): Promise<PickedFile[]> {
+  try {
+    return (await openPicker()).map(convertImage);
+  } catch (cause) {
+    switch (getErrorCode(cause)) {
+      case 'E_PICKER_CANCELLED':
+        return [];
+      case 'E_NO_CAMERA_PERMISSION':
+        throw new PermissionDeniedError('camera');
+      case 'E_NO_LIBRARY_PERMISSION':
+        throw new PermissionDeniedError('photos');
+      case 'E_CANNOT_SAVE_IMAGE':
+        throw new StorageFullError({ cause });
+      case 'E_NO_IMAGE_DATA_FOUND':
+        throw new UserFacingError("This file isn't an image.", { cause });
+      default:
+        throw cause;
+    }
+  }
+}
+
+export const camera: Camera = {
+  async takePhoto() {
+    const [photo] = await runPicker(async () => [await ImagePicker.openCamera(getPickerOptions())]);
+    return photo ?? null;
+  },
+  pickPhotos(maxCount) {
+    return runPicker(() =>
+      ImagePicker.openPicker({ ...getPickerOptions(), multiple: true, maxFiles: maxCount }),
+    );
+  },
+  openSettings() {
+    return Linking.openSettings();
+  },
+};

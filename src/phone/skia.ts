@@ -1,0 +1,4 @@
+import * as ReactNativeSkia from '@shopify/react-native-skia';
+import type { SkiaApi } from '../ports/skia';
+
+export const skia: SkiaApi = ReactNativeSkia;

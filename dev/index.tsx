@@ -6,6 +6,7 @@ import type { RouteParams } from '../src/screens/shared/routes';
 import { createElement } from './page/create-element';
 import { showSamplePanel } from './page/sample-panel';
 import { acquireTabLock } from './page/tab-lock';
+import { applyTextScale } from './page/text-scale';
 import { createBrowserPorts } from './stand-ins/browser-ports';
 import { startOcrWorker } from './stand-ins/text-recognizer';
 
@@ -30,6 +31,7 @@ async function startDevApp(): Promise<void> {
       ?.append(createElement('p', { className: 'notice', textContent }));
     return;
   }
+  applyTextScale();
   const browserPorts = await createBrowserPorts();
   const ports = (await globalThis.customizePorts?.(browserPorts)) ?? browserPorts;
   registerRootComponent(() => <App ports={ports} linking={linking} />);

@@ -18,6 +18,21 @@ export const DATE_PATTERNS: Record<DateFormat, string> = {
   mdy: 'MM/DD/YYYY',
 };
 
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+
 export const EARLIEST_DAY: Day = '1990-01-01';
 
 function joinDayParts(year: number, month: number, dayOfMonth: number): Day {
@@ -48,6 +63,12 @@ export function getYear(day: Day): number {
 
 export function getYearRange(year: number): DayRange {
   return { from: joinDayParts(year, 1, 1), to: joinDayParts(year, 12, 31) };
+}
+
+/** The range of `monthCount` whole months. `firstMonth` counts from 1. */
+export function getMonthRange(year: number, firstMonth: number, monthCount = 1): DayRange {
+  const from = joinDayParts(year, firstMonth, 1);
+  return { from, to: parseDate(from).add({ months: monthCount }).subtract({ days: 1 }).toString() };
 }
 
 export function formatDay(day: Day, dateFormat: DateFormat): string {

@@ -4,6 +4,8 @@ export const DIRECTORIES = {
   thumbnails: 'thumbnails',
   /** Files as they were picked, kept only for drafts. */
   originals: 'originals',
+  /** Imported PDFs, unchanged. */
+  attachments: 'attachments',
   /** Work files of a running operation. Emptied at start-up. */
   temporary: 'cache/temporary',
   /** Files handed to the share sheet, one subdirectory for each. */

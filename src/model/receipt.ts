@@ -47,6 +47,10 @@ export interface Receipt extends ReceiptFields {
   /** True when the receipt was entered without a photo. */
   isManual: boolean;
   ocrFields: OcrFields;
+  /** The store as it was read, kept after the user renames it so that the next scan is matched. */
+  scannedStore: string | null;
+  /** True once the user has answered a duplicate warning with "Keep both". */
+  isDuplicateKept: boolean;
   /** ISO 8601 instant in UTC, as is `updatedAt`. */
   createdAt: string;
   updatedAt: string;
@@ -66,6 +70,8 @@ export function createEmptyDraft(id: string, currency: string, now: Date): Recei
     status: 'draft',
     isManual: false,
     ocrFields: {},
+    scannedStore: null,
+    isDuplicateKept: false,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   };

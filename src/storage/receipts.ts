@@ -7,6 +7,7 @@ function serializeReceipt(receipt: Receipt): Insertable<Schema['receipts']> {
   return {
     ...receipt,
     isManual: receipt.isManual ? 1 : 0,
+    isDuplicateKept: receipt.isDuplicateKept ? 1 : 0,
     ocrFields: JSON.stringify(receipt.ocrFields),
     searchText: foldText(`${receipt.store}\n${receipt.note}`),
   };
@@ -26,6 +27,8 @@ export function deserializeReceipt(row: Selectable<Schema['receipts']>): Receipt
     status: row.status,
     isManual: row.isManual === 1,
     ocrFields: JSON.parse(row.ocrFields) as OcrFields,
+    scannedStore: row.scannedStore,
+    isDuplicateKept: row.isDuplicateKept === 1,
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,
   };
@@ -64,4 +67,5 @@ export async function upsertReceipt(
 /** Rows that belong to the receipt go with it, by cascade. Its files are left to the caller. */
 export async function deleteReceiptRow(db: Db, id: string): Promise<void> {
   await db.deleteFrom('receipts').where('id', '=', id).execute();
+  await db.replaceInto('deletedReceipts').values({ id }).execute();
 }

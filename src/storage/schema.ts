@@ -1,5 +1,7 @@
 import type { Generated, GeneratedAlways, Kysely } from 'kysely';
+import type { Attachment } from '../model/attachment';
 import type { Category } from '../model/category';
+import type { PendingImport } from '../model/pending-import';
 import type { Receipt } from '../model/receipt';
 import type { ReceiptImage } from '../model/receipt-image';
 import type { Settings } from '../model/settings';
@@ -7,7 +9,8 @@ import type { Settings } from '../model/settings';
 type SqlBoolean = 0 | 1;
 type JsonText = string;
 
-interface ReceiptsTable extends Omit<Receipt, 'isManual' | 'ocrFields'> {
+interface ReceiptsTable extends Omit<Receipt, 'isManual' | 'isDuplicateKept' | 'ocrFields'> {
+  isDuplicateKept: SqlBoolean;
   isManual: SqlBoolean;
   ocrFields: JsonText;
   /** `store` and `note` after `foldText`. */
@@ -50,8 +53,12 @@ interface SettingsTable extends Omit<Settings, 'lastExportRange'> {
 }
 
 export interface Schema {
+  attachments: Attachment;
   categories: CategoriesTable;
+  /** Lets a restore tell a receipt that was deleted here from one that was never here. */
+  deletedReceipts: { id: string };
   pageTexts: PageTextsTable;
+  pendingImports: PendingImport;
   receiptImages: ReceiptImagesTable;
   receiptScans: ReceiptScansTable;
   receipts: ReceiptsTable;

@@ -1,15 +1,32 @@
+import { sql } from 'kysely';
 import { DIRECTORIES } from '../model/directories';
 import type { Files } from '../ports/files';
 import type { Db } from './schema';
 
-const RECEIPT_DIRECTORIES = [DIRECTORIES.images, DIRECTORIES.thumbnails, DIRECTORIES.originals];
+const RECEIPT_DIRECTORIES = [
+  DIRECTORIES.images,
+  DIRECTORIES.thumbnails,
+  DIRECTORIES.originals,
+  DIRECTORIES.attachments,
+];
 
 /** The paths that rows refer to: those of one receipt, or without `receiptId`, all of them. */
 export async function listReferencedPaths(db: Db, receiptId?: string): Promise<string[]> {
-  let query = db.selectFrom('receiptImages').select(['filePath', 'thumbnailPath', 'originalPath']);
-  if (receiptId !== undefined) query = query.where('receiptId', '=', receiptId);
-  const rows = await query.execute();
-  return rows.flatMap((row) => Object.values(row)).filter((path) => path !== null);
+  const isSelected =
+    receiptId === undefined ? sql<boolean>`true` : sql<boolean>`receiptId = ${receiptId}`;
+  const rowsByTable = await Promise.all([
+    db
+      .selectFrom('receiptImages')
+      .select(['filePath', 'thumbnailPath', 'originalPath'])
+      .where(isSelected)
+      .execute(),
+    db.selectFrom('attachments').select('filePath').where(isSelected).execute(),
+    db.selectFrom('pendingImports').select('filePath').where(isSelected).execute(),
+  ]);
+  return rowsByTable
+    .flat()
+    .flatMap((row) => Object.values(row))
+    .filter((path) => path !== null);
 }
 
 /** Removes files that no row refers to. Never rejects: the start-up sweep retries a failure. */

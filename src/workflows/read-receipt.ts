@@ -28,6 +28,7 @@ function applyReading(draft: Receipt, reading: Reading): Receipt {
     currency: reading.amountCurrency,
     paymentMethod: reading.paymentMethod?.value ?? null,
     ocrFields,
+    scannedStore: reading.store?.value ?? null,
   };
 }
 
@@ -40,13 +41,17 @@ async function loadPageText(services: Services, image: ReceiptImage): Promise<Pa
   return pageText;
 }
 
-async function getParseContext({ db, system }: Services): Promise<ParseContext> {
+export async function getParseContext({ db, system }: Services): Promise<ParseContext> {
   const { dateFormat, defaultCurrency } = await getSettings(db);
   return { dateFormat, defaultCurrency, today: getLocalDay(system.getNow()) };
 }
 
 /** Stores the scan, and fills the receipt's fields unless the user has saved it. */
-function storeParsedReceipt(db: Db, receiptId: string, parsed: ParsedReceipt): Promise<void> {
+export function storeParsedReceipt(
+  db: Db,
+  receiptId: string,
+  parsed: ParsedReceipt,
+): Promise<void> {
   return runInTransaction(db, async (transaction) => {
     await replaceScan(transaction, receiptId, parsed);
     const draft = await getUneditedDraft(transaction, receiptId);

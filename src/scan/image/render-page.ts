@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { limitLongSide, type Size } from '../../model/geometry';
 import type { SkiaApi } from '../../ports/skia';
-import { DamagedPhotoError } from './inspect-photo';
+import { decodePhoto, drawImage } from './skia-images';
 
 const STORED_MAX_SIDE = 2000;
 const JPEG_QUALITY = 80;
@@ -13,29 +13,14 @@ interface RenderedPage extends Size {
   thumbnailJpeg: Uint8Array;
 }
 
-function decodePhoto({ Skia }: SkiaApi, bytes: Uint8Array): SkImage {
-  const data = Skia.Data.fromBytes(bytes);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (!image) throw new DamagedPhotoError();
-  return image;
-}
-
-/** Scales `image` to cover `size`, aligned to the top, on white. */
+/** Scales `image` to cover `size`, aligned to the top. */
 function scaleImage(skia: SkiaApi, image: SkImage, size: Size): SkImage {
-  const surface = skia.Skia.Surface.Make(size.width, size.height);
-  if (!surface) throw new Error(`Surface.Make failed for ${size.width}x${size.height}`);
-  try {
-    const scale = Math.max(size.width / image.width(), size.height / image.height());
-    const canvas = surface.getCanvas();
-    canvas.clear(skia.Skia.Color('white'));
+  const scale = Math.max(size.width / image.width(), size.height / image.height());
+  return drawImage(skia, size, (canvas) => {
     canvas.translate((size.width - image.width() * scale) / 2, 0);
     canvas.scale(scale, scale);
     canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.Nearest);
-    return surface.makeImageSnapshot();
-  } finally {
-    surface.dispose();
-  }
+  });
 }
 
 /** Encodes a photo as an upright page and its thumbnail. Re-encoding drops all metadata. */

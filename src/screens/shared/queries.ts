@@ -7,7 +7,9 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { ReceiptFilter } from '../../model/receipt-filter';
+import { getAttachment } from '../../storage/attachments';
 import { listCategories } from '../../storage/categories';
+import { getPendingImport } from '../../storage/pending-imports';
 import { listReceiptImages } from '../../storage/receipt-images';
 import { getReceipt } from '../../storage/receipts';
 import { getReading } from '../../storage/scans';
@@ -47,12 +49,14 @@ export function getReceiptQuery(db: Db, receiptId: string) {
   return queryOptions({
     queryKey: ['receipts', 'detail', receiptId],
     queryFn: async () => {
-      const [receipt, images, reading] = await Promise.all([
+      const [receipt, images, reading, attachment, pendingImport] = await Promise.all([
         getReceipt(db, receiptId),
         listReceiptImages(db, receiptId),
         getReading(db, receiptId),
+        getAttachment(db, receiptId),
+        getPendingImport(db, receiptId),
       ]);
-      return receipt && { receipt, images, reading };
+      return receipt && { receipt, images, reading, attachment, pendingImport };
     },
   });
 }

@@ -22,6 +22,8 @@ export const INITIAL_SCHEMA = [
     isManual INTEGER NOT NULL CHECK (isManual IN (0, 1)),
     isEdited INTEGER NOT NULL DEFAULT 0 CHECK (isEdited IN (0, 1)),
     ocrFields TEXT NOT NULL CHECK (json_valid(ocrFields)),
+    scannedStore TEXT CHECK (length(scannedStore) <= 100),
+    isDuplicateKept INTEGER NOT NULL CHECK (isDuplicateKept IN (0, 1)),
     searchText TEXT NOT NULL,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
@@ -45,6 +47,7 @@ export const INITIAL_SCHEMA = [
     sourceHash TEXT,
     UNIQUE (receiptId, pageIndex)
   ) STRICT`,
+  `CREATE INDEX receiptImagesBySourceHash ON receiptImages (sourceHash)`,
 
   `CREATE TABLE pageTexts (
     imageId TEXT PRIMARY KEY REFERENCES receiptImages (id) ON DELETE CASCADE,
@@ -57,6 +60,25 @@ export const INITIAL_SCHEMA = [
     ocrRawText TEXT NOT NULL,
     reading TEXT CHECK (reading IS NULL OR json_valid(reading))
   ) STRICT`,
+
+  `CREATE TABLE attachments (
+    receiptId TEXT PRIMARY KEY REFERENCES receipts (id) ON DELETE CASCADE,
+    filePath TEXT NOT NULL UNIQUE,
+    bytes INTEGER NOT NULL CHECK (bytes > 0),
+    pageCount INTEGER NOT NULL CHECK (pageCount > 0),
+    sourceHash TEXT NOT NULL
+  ) STRICT`,
+  `CREATE INDEX attachmentsBySourceHash ON attachments (sourceHash)`,
+
+  `CREATE TABLE pendingImports (
+    receiptId TEXT PRIMARY KEY REFERENCES receipts (id) ON DELETE CASCADE,
+    filePath TEXT NOT NULL UNIQUE,
+    fileName TEXT NOT NULL,
+    attemptCount INTEGER NOT NULL CHECK (attemptCount >= 0),
+    failureMessage TEXT
+  ) STRICT`,
+
+  `CREATE TABLE deletedReceipts (id TEXT PRIMARY KEY) STRICT`,
 
   `CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),

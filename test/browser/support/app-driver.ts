@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { AxeBuilder } from '@axe-core/playwright';
 import { listFilesRecursively } from '../../../dev/stand-ins/archiver';
 import { openDatabase } from '../../../src/storage/database';
 import { seedDefaults } from '../../../src/storage/defaults';
@@ -33,7 +34,8 @@ export class AppDriver {
    * Starts a fresh install on 2027-01-07. `receipts` are seeds for `seedReceipts`, and `ocrLines`
    * is the text that the recogniser returns, or null for real OCR.
    */
-  async open({ receipts = [], ocrLines = CLEAR_RECEIPT_LINES } = {}) {
+  async open({ receipts = [], ocrLines = CLEAR_RECEIPT_LINES, textScale = 1 } = {}) {
+    this.url = `/?textScale=${textScale}`;
     await this.page.addInitScript(installTestPorts, {
       recognizedText: ocrLines && createFixedText(ocrLines),
       clockOffsetMs: TEST_NOW.getTime() - Date.now(),
@@ -51,7 +53,7 @@ export class AppDriver {
 
   /** Loads the page with its ports ready, but does not start the app. */
   async loadPage() {
-    await this.page.goto('/');
+    await this.page.goto(this.url);
     await this.page.waitForFunction(() => window.startApp !== undefined);
   }
 
@@ -133,6 +135,17 @@ export class AppDriver {
     await this.chooseFiles('Choose from Photos', files);
     await this.press('Done');
     await this.getField('Store').waitFor({ timeout: 90_000 });
+  }
+
+  /** The serious and critical violations that axe finds, once animations have ended. */
+  async findAccessibilityViolations() {
+    await this.page.waitForFunction(() =>
+      document.getAnimations().every(({ effect }) => effect.getTiming().iterations === Infinity),
+    );
+    const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().analyze();
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   }
 
   /** Returns the file that `action` sends to the share sheet. */

@@ -1,0 +1,105 @@
+import { getBoundingFrame, type Point, type Quad } from '../model/geometry';
+import type { RecognizedLine } from '../model/recognized-text';
+
+/** Text that a PDF draws in one piece: a glyph, a word or a phrase. Lengths are in pixels. */
+export interface TextRun {
+  text: string;
+  /** The start of the baseline. */
+  origin: Point;
+  /** The baseline's direction, in whole degrees clockwise from the x axis. */
+  angle: number;
+  length: number;
+  fontSize: number;
+  isRightToLeft: boolean;
+}
+
+/** A run in coordinates that are rotated so that its baseline is horizontal. */
+interface AlignedRun extends TextRun {
+  start: number;
+  end: number;
+  baseline: number;
+}
+
+// In multiples of the font size.
+const ASCENT = 0.9;
+const DESCENT = 0.25;
+const MAX_BASELINE_OFFSET = 0.3;
+const MAX_OVERPRINT_OFFSET = 0.1;
+const MAX_KERNING_OVERLAP = 0.5;
+const MIN_WORD_GAP = 0.12;
+const MIN_COLUMN_GAP = 0.9;
+
+function rotatePoint({ x, y }: Point, degrees: number): Point {
+  const cosine = Math.cos((degrees * Math.PI) / 180);
+  const sine = Math.sin((degrees * Math.PI) / 180);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+function alignRun(run: TextRun): AlignedRun {
+  const { x, y } = rotatePoint(run.origin, -run.angle);
+  return { ...run, start: x, end: x + run.length, baseline: y };
+}
+
+function hasSameBaseline(first: AlignedRun, second: AlignedRun): boolean {
+  const maxOffset = MAX_BASELINE_OFFSET * Math.min(first.fontSize, second.fontSize);
+  return first.angle === second.angle && Math.abs(first.baseline - second.baseline) <= maxOffset;
+}
+
+function groupByBaseline(runs: AlignedRun[]): AlignedRun[][] {
+  const rows: AlignedRun[][] = [];
+  for (const run of [...runs].sort((a, b) => a.angle - b.angle || a.baseline - b.baseline)) {
+    const row = rows.at(-1);
+    if (row?.[0] && hasSameBaseline(row[0], run)) row.push(run);
+    else rows.push([run]);
+  }
+  return rows.map((row) => row.sort((a, b) => a.start - b.start));
+}
+
+/** Some generators simulate bold type by drawing the same text twice, slightly offset. */
+function isOverprint(run: AlignedRun, previousRun: AlignedRun | undefined): boolean {
+  return (
+    run.text === previousRun?.text &&
+    run.start - previousRun.start < MAX_OVERPRINT_OFFSET * run.fontSize
+  );
+}
+
+function mergeAdjacentRuns(row: AlignedRun[]): AlignedRun[] {
+  const mergedRuns: AlignedRun[] = [];
+  for (const run of row.filter((candidate, index) => !isOverprint(candidate, row[index - 1]))) {
+    const line = mergedRuns.at(-1);
+    const gap = line ? (run.start - line.end) / Math.min(line.fontSize, run.fontSize) : Infinity;
+    if (!line || gap >= MIN_COLUMN_GAP || gap < -MAX_KERNING_OVERLAP) {
+      mergedRuns.push({ ...run });
+      continue;
+    }
+    line.isRightToLeft ||= run.isRightToLeft;
+    const parts = line.isRightToLeft ? [run.text, line.text] : [line.text, run.text];
+    line.text = parts.join(gap >= MIN_WORD_GAP ? ' ' : '');
+    line.end = Math.max(line.end, run.end);
+    line.fontSize = Math.max(line.fontSize, run.fontSize);
+  }
+  return mergedRuns;
+}
+
+function createLine({ text, start, end, baseline, fontSize, angle }: AlignedRun): RecognizedLine {
+  const createCorner = (x: number, y: number) => {
+    const corner = rotatePoint({ x, y }, angle);
+    return { x: Math.round(corner.x), y: Math.round(corner.y) };
+  };
+  const top = baseline - ASCENT * fontSize;
+  const bottom = baseline + DESCENT * fontSize;
+  const cornerPoints: Quad = [
+    createCorner(start, top),
+    createCorner(end, top),
+    createCorner(end, bottom),
+    createCorner(start, bottom),
+  ];
+  const frame = getBoundingFrame(cornerPoints);
+  return { text: text.replace(/\s+/g, ' ').trim(), frame, cornerPoints };
+}
+
+/** Joins runs into the lines that OCR would return: words together, columns apart. */
+export function joinRunsIntoLines(runs: TextRun[]): RecognizedLine[] {
+  const visibleRuns = runs.filter((run) => run.text.trim() !== '' && run.fontSize > 0);
+  return groupByBaseline(visibleRuns.map(alignRun)).flatMap(mergeAdjacentRuns).map(createLine);
+}

@@ -7,22 +7,22 @@ import { BottomBar, MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
-import { ListRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/theme';
 import { useTotals } from '../shared/queries';
 import type { ScreenProps } from '../shared/routes';
 import { useServices } from '../shared/services';
 import { TotalsSlip } from '../shared/totals-slip';
+import { MenuSheet } from './menu-sheet';
 import { ReceiptRow } from './receipt-row';
 
-export function ListScreen({ navigation }: ScreenProps<'List'>) {
+export function ListScreen({ navigation, route }: ScreenProps<'List'>) {
   const { db } = useServices();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const totals = useTotals({}).data;
+  const filter = route.params?.filter ?? {};
+  const totals = useTotals(filter).data;
   const { data, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['receipts', 'list'],
-    queryFn: ({ pageParam }) => listReceipts(db, {}, pageParam),
+    queryKey: ['receipts', 'list', filter],
+    queryFn: ({ pageParam }) => listReceipts(db, filter, pageParam),
     initialPageParam: null as ListCursor | null,
     getNextPageParam: (lastPage) => lastPage[LIST_PAGE_SIZE - 1],
   });
@@ -44,7 +44,19 @@ export function ListScreen({ navigation }: ScreenProps<'List'>) {
           <TotalsSlip
             caption={formatCount(totals.receiptCount, 'receipt')}
             currencies={totals.currencies}
-          />
+          >
+            {totals.draftCount > 0 && (
+              <Button
+                label={formatCount(
+                  totals.draftCount,
+                  'receipt needs review',
+                  'receipts need review',
+                )}
+                variant="text"
+                onPress={() => navigation.navigate('ReviewQueue')}
+              />
+            )}
+          </TotalsSlip>
         }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
@@ -54,6 +66,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>) {
               variant="text"
               onPress={() => navigation.navigate('Review', {})}
             />
+            <Button label="Restore" variant="text" onPress={() => navigation.navigate('Restore')} />
           </EmptyState>
         }
       />
@@ -66,18 +79,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>) {
         />
         <IconButton icon="menu" label="Menu" hasCaption onPress={() => setIsMenuOpen(true)} />
       </BottomBar>
-      {isMenuOpen && (
-        <Sheet title="Menu" onClose={() => setIsMenuOpen(false)}>
-          <ListRow
-            label="Export"
-            icon="export-variant"
-            onPress={() => {
-              setIsMenuOpen(false);
-              navigation.navigate('Export');
-            }}
-          />
-        </Sheet>
-      )}
+      {isMenuOpen && <MenuSheet onClose={() => setIsMenuOpen(false)} />}
     </View>
   );
 }

@@ -1,8 +1,25 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { UNCATEGORIZED_ID } from '../model/category';
-import { foldText } from '../model/fold-text';
 import type { ReceiptFilter } from '../model/receipt-filter';
+import { parseSearchTerms, type SearchTerm } from '../model/search-terms';
 import type { Db } from './schema';
+import { createValueList } from './value-list';
+
+function createTermCondition({ foldedText, amountRanges }: SearchTerm) {
+  const alternatives = [
+    sql`instr(receipts.searchText, ${foldedText}) > 0`,
+    ...amountRanges.map(
+      ({ currencies, minMinor, maxMinor }) =>
+        sql`(totalMinor BETWEEN ${minMinor} AND ${maxMinor} AND currency IN ${createValueList(currencies)})`,
+    ),
+  ];
+  return sql`(${sql.join(alternatives, sql` OR `)})`;
+}
+
+/** True for a receipt that matches all of `terms`, which must not be empty. */
+export function createSearchCondition(terms: SearchTerm[]): RawBuilder<boolean> {
+  return sql`(${sql.join(terms.map(createTermCondition), sql` AND `)})`;
+}
 
 /** The one translation of a filter to SQL, shared by the list, the totals and every export. */
 export function selectReceipts(db: Db, { range, categoryIds, status, searchText }: ReceiptFilter) {
@@ -16,8 +33,6 @@ export function selectReceipts(db: Db, { range, categoryIds, status, searchText 
   if (status) {
     query = query.where('status', '=', status);
   }
-  if (searchText) {
-    query = query.where(sql`instr(receipts.searchText, ${foldText(searchText.trim())})`, '>', 0);
-  }
-  return query;
+  const terms = parseSearchTerms(searchText);
+  return terms.length > 0 ? query.where(createSearchCondition(terms)) : query;
 }

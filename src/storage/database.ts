@@ -1,5 +1,6 @@
 import {
   Kysely,
+  sql,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -7,15 +8,28 @@ import {
   type DatabaseConnection,
   type Driver,
 } from 'kysely';
+import { DamagedDatabaseError } from '../model/database-errors';
+import { StorageFullError } from '../model/errors';
 import type { Database, SqlValue } from '../ports/database';
 import { migrateDatabase } from './migrations/migrate';
 import type { Db } from './schema';
 
+type Connection = Pick<Database, 'execute'>;
+
+/** SQLite's own messages for SQLITE_CORRUPT and SQLITE_NOTADB, which every binding passes on. */
+const CORRUPTION_PATTERN = /disk image is malformed|malformed database schema|is not a database/;
+
 /** Kysely hands its single SQLite connection to one query or transaction at a time. */
-function createDriver(database: Database): Driver {
+function createDriver(database: Connection): Driver {
   const connection: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
-      return { rows: (await database.execute(sql, parameters as SqlValue[])) as Row[] };
+    async executeQuery<Row>(query: CompiledQuery) {
+      try {
+        return {
+          rows: (await database.execute(query.sql, query.parameters as SqlValue[])) as Row[],
+        };
+      } catch (cause) {
+        throw CORRUPTION_PATTERN.test(String(cause)) ? new DamagedDatabaseError({ cause }) : cause;
+      }
     },
     streamQuery() {
       throw new Error('The Database port does not support streamQuery');
@@ -45,10 +59,8 @@ function createDriver(database: Database): Driver {
   };
 }
 
-/** Opens the database and migrates it to the current schema. */
-export async function openDatabase(database: Database): Promise<Db> {
-  await database.execute('PRAGMA foreign_keys = ON');
-  await database.execute('PRAGMA secure_delete = ON');
+/** Connects without migrating, so the schema may be of any version or absent. */
+export async function connectDatabase(database: Connection): Promise<Db> {
   const db: Db = new Kysely({
     dialect: {
       createAdapter: () => new SqliteAdapter(),
@@ -57,6 +69,23 @@ export async function openDatabase(database: Database): Promise<Db> {
       createQueryCompiler: () => new SqliteQueryCompiler(),
     },
   });
+  await sql`PRAGMA foreign_keys = ON`.execute(db);
+  await sql`PRAGMA secure_delete = ON`.execute(db);
+  return db;
+}
+
+/** Opens the database and migrates it to the current schema. */
+export async function openDatabase(database: Connection): Promise<Db> {
+  const db = await connectDatabase(database);
   await migrateDatabase(db);
   return db;
+}
+
+/** Releases unused pages, unless the disk is too full. `secure_delete` has already zeroed them. */
+export async function compactDatabase(db: Db): Promise<void> {
+  try {
+    await sql`VACUUM`.execute(db);
+  } catch (error) {
+    if (!(error instanceof StorageFullError)) throw error;
+  }
 }

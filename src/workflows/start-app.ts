@@ -1,27 +1,50 @@
+import { MissingDatabaseError } from '../model/database-errors';
 import { DIRECTORIES } from '../model/directories';
-import { UserFacingError } from '../model/errors';
 import type { Ports } from '../ports/ports';
-import { openDatabase } from '../storage/database';
-import { seedDefaults } from '../storage/defaults';
-import { discardFiles, removeOrphanedFiles } from '../storage/stored-files';
+import { connectDatabase } from '../storage/database';
+import { isDatabaseSeeded, seedDefaults } from '../storage/defaults';
+import { assertSchemaSupported, migrateDatabase } from '../storage/migrations/migrate';
+import { createOrphanSweep } from '../storage/orphan-sweep';
+import { discardFiles, RECEIPT_DIRECTORIES } from '../storage/stored-files';
 import { removeExpiredOutgoingFiles } from './outgoing-files';
 import type { Services } from './services';
 
-/** A new database beside stored images would make the orphan sweep delete them all. */
-async function assertDatabaseNotMissing({ database, files }: Ports): Promise<void> {
-  const tables = await database.execute('SELECT name FROM sqlite_schema LIMIT 1');
-  if (tables.length === 0 && (await files.listNames(DIRECTORIES.images)).length > 0) {
-    throw new UserFacingError('The list of your receipts is missing, but their images are here.');
+interface OpenedApp {
+  services: Services;
+  /** The rest of start-up. Its cost grows with the library, and it can run while the app is used. */
+  removeOrphanedFiles(): Promise<void>;
+}
+
+/** A new database beside stored files would make the orphan sweep delete them all. */
+async function assertNoReceiptFiles({ files }: Ports): Promise<void> {
+  for (const directory of RECEIPT_DIRECTORIES) {
+    if ((await files.listNames(directory)).length > 0) throw new MissingDatabaseError();
   }
 }
 
-export async function startApp(ports: Ports): Promise<Services> {
+/**
+ * The part of start-up that precedes the first screen. Its cost is independent of the library's
+ * size, and unless it creates or migrates the database it needs no free space.
+ */
+export async function openApp(ports: Ports): Promise<OpenedApp> {
   const { database, ...otherPorts } = ports;
-  await assertDatabaseNotMissing(ports);
-  const db = await openDatabase(database);
-  await seedDefaults(db, ports.system.getLocale());
-  await removeOrphanedFiles(db, ports.files);
+  // These removals come first because a migration may need the space.
   await discardFiles(ports.files, [DIRECTORIES.temporary]);
   await removeExpiredOutgoingFiles(ports);
-  return { ...otherPorts, db };
+
+  const db = await connectDatabase(database);
+  await assertSchemaSupported(db);
+  if (!(await isDatabaseSeeded(db))) await assertNoReceiptFiles(ports);
+  await migrateDatabase(db);
+  await seedDefaults(db, ports.system.getLocale());
+
+  const { files, removeOrphanedFiles } = createOrphanSweep(db, ports.files);
+  return { services: { ...otherPorts, db, files }, removeOrphanedFiles };
+}
+
+/** Runs the whole of start-up, for callers that have no screen to show first. */
+export async function startApp(ports: Ports): Promise<Services> {
+  const { services, removeOrphanedFiles } = await openApp(ports);
+  await removeOrphanedFiles();
+  return services;
 }

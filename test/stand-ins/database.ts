@@ -10,7 +10,7 @@ export interface TestDatabase extends Database {
 /** Real SQLite in memory: empty, or opened from the bytes of a database file. */
 export async function createTestDatabase(fileBytes?: Uint8Array): Promise<TestDatabase> {
   const sqlJs = await initializeSqlJs();
-  const connection = new sqlJs.Database(fileBytes);
+  let connection = new sqlJs.Database(fileBytes);
   return {
     async execute(sql, parameters = []) {
       const statement = connection.prepare(sql, [...parameters]);
@@ -23,6 +23,10 @@ export async function createTestDatabase(fileBytes?: Uint8Array): Promise<TestDa
       } finally {
         statement.free();
       }
+    },
+    async deleteFile() {
+      connection.close();
+      connection = new sqlJs.Database();
     },
     exportBytes: () => connection.export(),
   };

@@ -98,6 +98,8 @@ export const files: Files = {
       .then(({ parent, name }) => parent.removeEntry(name, { recursive: true }))
       .catch(ignoreMissingEntry);
   },
+  // The browser's file chooser makes no copies.
+  async removePickerLeftovers() {},
 };
 
 /** Resolves once the URIs from `files.getUri` can be loaded. */

@@ -1,22 +1,33 @@
-import { listContents, NO_COMPRESSION, unzip, zip } from 'react-native-zip-archive';
-import type { Archiver } from '../ports/archiver';
+import { listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
+import type { ArchiveOptions, Archiver } from '../ports/archiver';
+import { decodeFileUri } from './file-uris';
 import { files, mapWriteError, prepareTarget } from './files';
 
 /** The library strips `file://` but does not percent-decode. */
 function getNativePath(path: string): string {
-  return decodeURIComponent(files.getUri(path).replace(/^file:\/\//, ''));
+  return decodeFileUri(files.getUri(path));
+}
+
+/** Progress events are global, which is safe because the library runs one operation at a time. */
+async function runWithProgress({ onProgress }: ArchiveOptions, operation: () => Promise<string>) {
+  const subscription = subscribe(({ progress }) => onProgress?.(progress));
+  try {
+    await mapWriteError(operation);
+  } finally {
+    subscription.remove();
+  }
 }
 
 export const archiver: Archiver = {
-  async zip(directoryPath, archivePath, { signal } = {}) {
+  async zip(directoryPath, archivePath, options = {}) {
     // Android appends to an existing archive.
     await files.remove(archivePath);
-    await mapWriteError(() => {
+    await runWithProgress(options, () => {
       prepareTarget(archivePath);
       // iOS can interrupt only the array form.
       return zip([getNativePath(directoryPath)], getNativePath(archivePath), {
         compressionLevel: NO_COMPRESSION,
-        signal,
+        signal: options.signal,
       });
     });
   },
@@ -28,9 +39,9 @@ export const archiver: Archiver = {
       isDirectory,
     }));
   },
-  async unzip(archivePath, directoryPath, { signal } = {}) {
-    await mapWriteError(() =>
-      unzip(getNativePath(archivePath), getNativePath(directoryPath), { signal }),
+  unzip(archivePath, directoryPath, options = {}) {
+    return runWithProgress(options, () =>
+      unzip(getNativePath(archivePath), getNativePath(directoryPath), { signal: options.signal }),
     );
   },
 };

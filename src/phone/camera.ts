@@ -4,8 +4,11 @@ import { PermissionDeniedError, StorageFullError, UserFacingError } from '../mod
 import type { Camera } from '../ports/camera';
 import type { PickedFile } from '../ports/files';
 import { getErrorCode } from './error-code';
+import { encodePath } from './file-uris';
 
 const MAX_SIDE = 4000;
+/** Android's photo picker throws above `MediaStore.getPickImagesMaxLimit()`. */
+const MAX_PICK_COUNT = Platform.OS === 'android' ? 100 : Infinity;
 /** On Android 9 and older, the picker returns the user's own gallery file, which must stay. */
 const PICKER_COPY_PATH =
   /\/react-native-image-crop-picker\/|\/Android\/data\/[^/]+\/(cache\/temp|files\/Pictures)\//;
@@ -26,7 +29,7 @@ function convertImage(image: Image): PickedFile {
   // The path is never percent-encoded. It is bare on iOS and has the prefix on Android.
   const filePath = image.path.replace(/^file:\/\//, '');
   return {
-    uri: `file://${filePath.split('/').map(encodeURIComponent).join('/')}`,
+    uri: `file://${encodePath(filePath)}`,
     name: image.filename ?? 'Photo',
     byteCount: image.size,
     async release() {
@@ -64,7 +67,11 @@ export const camera: Camera = {
   },
   pickPhotos(maxCount) {
     return runPicker(() =>
-      ImagePicker.openPicker({ ...getPickerOptions(), multiple: true, maxFiles: maxCount }),
+      ImagePicker.openPicker({
+        ...getPickerOptions(),
+        multiple: true,
+        maxFiles: Math.min(maxCount, MAX_PICK_COUNT),
+      }),
     );
   },
   openSettings() {

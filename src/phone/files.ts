@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { StorageFullError } from '../model/errors';
 import type { Files } from '../ports/files';
+import { encodePath } from './file-uris';
+import { removePickerLeftovers } from './picker-leftovers';
 
 const CACHE_PREFIX = 'cache/';
 /** Android counts its reserved blocks as free, so a full disk can still report this much. */
@@ -8,8 +10,8 @@ const LOW_SPACE_BYTES = 200_000_000;
 
 function getUri(path: string): string {
   return path.startsWith(CACHE_PREFIX)
-    ? Paths.join(Paths.cache, path.slice(CACHE_PREFIX.length))
-    : Paths.join(Paths.document, path);
+    ? Paths.cache.uri + encodePath(path.slice(CACHE_PREFIX.length))
+    : Paths.document.uri + encodePath(path);
 }
 
 function getFreeByteCount(): number | null {
@@ -81,4 +83,5 @@ export const files: Files = {
     const { exists, isDirectory } = Paths.info(uri);
     if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
   },
+  removePickerLeftovers,
 };

@@ -4,7 +4,7 @@ import type { PickedFile } from './files';
 export interface Camera {
   /** Resolves to null when the user cancels. */
   takePhoto(): Promise<PickedFile | null>;
-  /** Resolves to an empty array when the user cancels. Some pickers ignore `maxCount`. */
+  /** Resolves to an empty array when the user cancels. Android allows 100 at most, and older versions ignore `maxCount`. */
   pickPhotos(maxCount: number): Promise<PickedFile[]>;
   openSettings(): Promise<void>;
 }

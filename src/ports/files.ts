@@ -39,4 +39,9 @@ export interface Files {
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   remove(path: string): Promise<void>;
+  /**
+   * Removes the copies that pickers and other native libraries made and a crash left unreleased.
+   * It would also remove a `PickedFile` that is in use.
+   */
+  removePickerLeftovers(): Promise<void>;
 }

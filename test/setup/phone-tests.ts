@@ -14,6 +14,14 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// This library throws on import without its native module, and ships no test double.
+jest.mock('react-native-image-crop-picker', () => ({
+  openCamera: jest.fn(),
+  openPicker: jest.fn(),
+  clean: jest.fn(),
+  cleanSingle: jest.fn(),
+}));
+
 // The query cache's garbage-collection timers would keep the Jest worker alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

@@ -59,5 +59,6 @@ export function createNodeFiles(rootDirectory: string): Files {
       await fs.rename(resolvePath(sourcePath), await prepareTarget(targetPath));
     },
     remove: (filePath) => fs.rm(resolvePath(filePath), { recursive: true, force: true }),
+    async removePickerLeftovers() {},
   };
 }

@@ -11,7 +11,9 @@ const TRANSFORMED_PACKAGES = [
   'dinero.js',
   'kysely',
   'leven',
+  'hucre',
   'p-limit',
+  'p-timeout',
   'yocto-queue',
 ];
 

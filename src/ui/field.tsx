@@ -58,7 +58,7 @@ function FieldFrame(props: PropsWithChildren<FieldProps & { isFocused?: boolean 
   );
 }
 
-interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   /** A control inside the box, after the text. */
   accessory?: ReactNode;

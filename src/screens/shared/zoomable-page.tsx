@@ -1,0 +1,118 @@
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  ResumableZoom,
+  type ResumableZoomRefType,
+  type SwipeDirection,
+} from 'react-native-zoom-toolkit';
+import type { Frame, Point, Size } from '../../model/geometry';
+import { LIGHT_PALETTE } from '../../model/palette';
+import type { ReceiptImage } from '../../model/receipt-image';
+import { Text } from '../../ui/text';
+import {
+  computeFocusTransform,
+  convertToPageFractions,
+  fitPage,
+  getMaxScale,
+} from './page-transform';
+import { useServices } from './services';
+
+const OUTLINE_WIDTH = 2;
+const OUTLINE_PADDING = 4;
+
+export interface ZoomablePageHandle {
+  multiplyScale: (factor: number) => void;
+}
+
+interface ZoomablePageProps {
+  ref: Ref<ZoomablePageHandle>;
+  image: ReceiptImage;
+  viewport: Size;
+  focusedFrame?: Frame | null;
+  onPress?: (point: Point) => void;
+  onSwipe: (direction: SwipeDirection) => void;
+}
+
+function FrameOutline({ frame, page, viewport }: { frame: Frame; page: Size; viewport: Size }) {
+  // Laid out at its zoomed size and scaled back, since borders are rounded to whole pixels.
+  const { scale } = computeFocusTransform(frame, page, viewport);
+  const width = frame.width * page.width * scale + 2 * OUTLINE_PADDING;
+  const height = frame.height * page.height * scale + 2 * OUTLINE_PADDING;
+  const left = (frame.left + frame.width / 2) * page.width - width / 2;
+  const top = (frame.top + frame.height / 2) * page.height - height / 2;
+  const transform = [{ translateX: left }, { translateY: top }, { scale: 1 / scale }];
+  return <View testID="source-outline" style={[styles.outline, { width, height, transform }]} />;
+}
+
+export function ZoomablePage(props: ZoomablePageProps) {
+  const { ref, image, viewport, focusedFrame, onPress, onSwipe } = props;
+  const { files } = useServices();
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+  const [isMissing, setIsMissing] = useState(false);
+  const [measuredPage, setMeasuredPage] = useState<Size | null>(null);
+  const page = fitPage(image, viewport);
+
+  useImperativeHandle(ref, () => ({
+    multiplyScale: (factor) => zoomRef.current?.zoom(zoomRef.current.getState().scale * factor),
+  }));
+
+  useEffect(() => {
+    if (!measuredPage) return;
+    // ResumableZoom clamps to its own measurements, which reach the UI thread a frame after layout.
+    const requestId = requestAnimationFrame(() => {
+      if (!focusedFrame) return zoomRef.current?.reset();
+      const transform = computeFocusTransform(focusedFrame, measuredPage, viewport);
+      zoomRef.current?.setTransformState(transform);
+    });
+    return () => cancelAnimationFrame(requestId);
+  }, [focusedFrame, measuredPage, viewport]);
+
+  function handleSwipe(direction: SwipeDirection) {
+    'worklet';
+    scheduleOnRN(onSwipe, direction);
+  }
+
+  if (isMissing) {
+    return (
+      <Text color="inkSoft" style={styles.missingMessage}>
+        This photo is missing
+      </Text>
+    );
+  }
+  return (
+    <ResumableZoom
+      ref={zoomRef}
+      extendGestures
+      maxScale={getMaxScale(page, viewport)}
+      onSwipe={handleSwipe}
+      onTap={(event) => onPress?.(convertToPageFractions(event, page, viewport))}
+    >
+      <View style={page} onLayout={() => setMeasuredPage(page)}>
+        <Image
+          accessible
+          aria-label={`Page ${image.pageIndex + 1}`}
+          source={{ uri: files.getUri(image.filePath) }}
+          // Android would otherwise decode the file at the view's unzoomed size.
+          resizeMethod="scale"
+          onError={() => setIsMissing(true)}
+          style={page}
+        />
+        {focusedFrame && <FrameOutline frame={focusedFrame} page={page} viewport={viewport} />}
+      </View>
+    </ResumableZoom>
+  );
+}
+
+const styles = StyleSheet.create({
+  missingMessage: { margin: 'auto' },
+  outline: {
+    // The paper in a photo is light in both themes.
+    borderColor: LIGHT_PALETTE.pen,
+    borderRadius: OUTLINE_PADDING,
+    borderWidth: OUTLINE_WIDTH,
+    left: 0,
+    position: 'absolute',
+    top: 0,
+  },
+});

@@ -1,12 +1,43 @@
-import type { Sharing } from '../../src/ports/sharing';
+import type { ExternalDirectory, Sharing } from '../../src/ports/sharing';
 import { createElement } from '../page/create-element';
 import { openFile } from './files';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
 
-/** A download stands in for the share sheet. */
+/** Chromium implements this picker, which TypeScript's DOM types lack. */
+declare function showDirectoryPicker(options: {
+  mode: 'readwrite';
+}): Promise<FileSystemDirectoryHandle>;
+
+async function findUnusedName(directory: FileSystemDirectoryHandle, fileName: string) {
+  const usedNames = await Array.fromAsync(directory.keys());
+  let name = fileName;
+  for (let copyNumber = 2; usedNames.includes(name); copyNumber++) {
+    name = fileName.replace(/(\.\w+)?$/, ` (${copyNumber})$1`);
+  }
+  return name;
+}
+
+async function pickDirectory(): Promise<ExternalDirectory | null> {
+  try {
+    const directory = await showDirectoryPicker({ mode: 'readwrite' });
+    return {
+      async saveFile(path, fileName) {
+        const name = await findUnusedName(directory, fileName);
+        const target = await directory.getFileHandle(name, { create: true });
+        await (await openFile(path)).stream().pipeTo(await target.createWritable());
+      },
+    };
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return null;
+    throw error;
+  }
+}
+
+/** A download stands in for the share sheet, and Chromium's directory picker for Android's. */
 export const sharing: Sharing = {
   retentionMs: 0,
+  pickDirectory,
   async shareFile(path, mimeType) {
     const file = await openFile(path);
     // The download outlives the stored file, so it gets a copy.

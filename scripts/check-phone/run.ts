@@ -1,9 +1,15 @@
+import { checkAndroidProject } from './android-project';
+import { checkAutolinking } from './autolinking';
 import { checkBundles } from './bundles';
-import { checkNativeProjects } from './native-projects';
+import { checkIosProject } from './ios-project';
+import { prebuildProjects } from './prebuild';
 
 async function checkPhoneBuild(): Promise<void> {
+  checkAutolinking();
+  const projectDirectory = await prebuildProjects();
+  await checkAndroidProject(projectDirectory);
+  await checkIosProject(projectDirectory);
   await checkBundles();
-  await checkNativeProjects();
   console.log('The phone build passed every check.');
 }
 

@@ -1,6 +1,7 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CaptureScreen } from './screens/capture/capture-screen';
+import { CategoriesScreen } from './screens/categories/categories-screen';
 import { ExportScreen } from './screens/export/export-screen';
 import { IncomingFilesListener } from './screens/imports/incoming-files-listener';
 import { ListScreen } from './screens/list/list-screen';
@@ -31,6 +32,7 @@ export function Navigator({ linking }: { linking?: LinkingOptions<RouteParams> }
         <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Categories" component={CategoriesScreen} />
       </Stack.Navigator>
       <IncomingFilesListener />
     </NavigationContainer>

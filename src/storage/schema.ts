@@ -15,6 +15,10 @@ interface ReceiptsTable extends Omit<Receipt, 'isManual' | 'isDuplicateKept' | '
   ocrFields: JsonText;
   /** `store` and `note` after `foldText`. */
   searchText: string;
+  /** `store` after `createStoreKey`. */
+  storeKey: Generated<string>;
+  /** `scannedStore` after `createStoreKey`, or empty. */
+  scannedStoreKey: Generated<string>;
   /** `date`, or for an undated draft a value above every date. */
   sortDate: GeneratedAlways<string>;
   /** Set once the user has saved the receipt, as a draft or reviewed. */

@@ -25,6 +25,8 @@ export const INITIAL_SCHEMA = [
     scannedStore TEXT CHECK (length(scannedStore) <= 100),
     isDuplicateKept INTEGER NOT NULL CHECK (isDuplicateKept IN (0, 1)),
     searchText TEXT NOT NULL,
+    storeKey TEXT NOT NULL DEFAULT '',
+    scannedStoreKey TEXT NOT NULL DEFAULT '',
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
     sortDate TEXT NOT NULL GENERATED ALWAYS AS (coalesce(date, 'undated')) STORED,
@@ -32,6 +34,10 @@ export const INITIAL_SCHEMA = [
   ) STRICT`,
   `CREATE INDEX receiptsByDate ON receipts (sortDate, createdAt, id)`,
   `CREATE INDEX receiptsByCategory ON receipts (categoryId)`,
+  `CREATE INDEX receiptsByTotal ON receipts (totalMinor, date, currency)`,
+  `CREATE INDEX reviewedByStoreKey ON receipts (storeKey, updatedAt) WHERE status = 'reviewed'`,
+  `CREATE INDEX reviewedByScannedStoreKey ON receipts (scannedStoreKey, updatedAt)
+    WHERE status = 'reviewed'`,
 
   `CREATE TABLE receiptImages (
     id TEXT PRIMARY KEY,

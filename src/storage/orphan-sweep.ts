@@ -25,6 +25,7 @@ function observeWrites(files: Files, onWrite: (path: string) => void): Files {
     listNames: (directoryPath) => files.listNames(directoryPath),
     readBytes: (path) => files.readBytes(path),
     remove: (path) => files.remove(path),
+    removePickerLeftovers: () => files.removePickerLeftovers(),
     writeBytes(path, bytes) {
       onWrite(path);
       return files.writeBytes(path, bytes);

@@ -9,6 +9,7 @@ import type { Services } from './services';
 async function removeCachedFiles(files: Files): Promise<void> {
   await files.remove(DIRECTORIES.temporary);
   await files.remove(DIRECTORIES.outgoing);
+  await files.removePickerLeftovers();
 }
 
 async function removeReceiptFiles(files: Files): Promise<void> {

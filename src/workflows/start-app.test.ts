@@ -32,7 +32,7 @@ test("an image is readable and deletable after the app's directory has moved", a
 
 test.each([
   ['missing', undefined, 'is missing'],
-  ['damaged', new Uint8Array(4096).fill(7), 'not a database'],
+  ['damaged', new Uint8Array(4096).fill(7), 'is damaged'],
 ])('a %s database stops start-up and keeps the images', async (_, fileBytes, expectedMessage) => {
   const { ports, page } = await installWithOnePage();
   const database = await createTestDatabase(fileBytes);

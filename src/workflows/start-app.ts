@@ -5,7 +5,7 @@ import { connectDatabase } from '../storage/database';
 import { isDatabaseSeeded, seedDefaults } from '../storage/defaults';
 import { assertSchemaSupported, migrateDatabase } from '../storage/migrations/migrate';
 import { createOrphanSweep } from '../storage/orphan-sweep';
-import { discardFiles, RECEIPT_DIRECTORIES } from '../storage/stored-files';
+import { RECEIPT_DIRECTORIES } from '../storage/stored-files';
 import { removeExpiredOutgoingFiles } from './outgoing-files';
 import type { Services } from './services';
 
@@ -28,9 +28,12 @@ async function assertNoReceiptFiles({ files }: Ports): Promise<void> {
  */
 export async function openApp(ports: Ports): Promise<OpenedApp> {
   const { database, ...otherPorts } = ports;
-  // These removals come first because a migration may need the space.
-  await discardFiles(ports.files, [DIRECTORIES.temporary]);
-  await removeExpiredOutgoingFiles(ports);
+  // These come first because a migration may need the space. The next start retries a failure.
+  await Promise.allSettled([
+    ports.files.remove(DIRECTORIES.temporary),
+    ports.files.removePickerLeftovers(),
+    removeExpiredOutgoingFiles(ports),
+  ]);
 
   const db = await connectDatabase(database);
   await assertSchemaSupported(db);

@@ -36,3 +36,33 @@ export function limitLongSide(size: Size, maxSide: number): Size {
     height: Math.max(1, Math.round(size.height * scale)),
   };
 }
+
+/** The corners of `frame`, clockwise from the top left. */
+export function getFrameCorners({ left, top, width, height }: Frame): Quad {
+  return [
+    { x: left, y: top },
+    { x: left + width, y: top },
+    { x: left + width, y: top + height },
+    { x: left, y: top + height },
+  ];
+}
+
+export function getDistance(start: Point, end: Point): number {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** Converts a point in fractions of `size` to the unit of `size`. */
+export function scalePoint({ x, y }: Point, size: Size): Point {
+  return { x: x * size.width, y: y * size.height };
+}
+
+export function rotateSize({ width, height }: Size, quarterTurns: number): Size {
+  return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+}
+
+/** Where `point` lies once its image, of `size`, has been turned clockwise by `quarterTurns`. */
+export function rotatePoint(point: Point, size: Size, quarterTurns: number): Point {
+  if (quarterTurns === 0) return point;
+  const turnedPoint = { x: size.height - point.y, y: point.x };
+  return rotatePoint(turnedPoint, rotateSize(size, 1), quarterTurns - 1);
+}

@@ -43,3 +43,12 @@ export async function replaceScan(
     })
     .execute();
 }
+
+/** Keeps the searchable text, but drops the reading, whose frames no longer match the pages. */
+export async function clearReading(db: Db, receiptId: string): Promise<void> {
+  await db
+    .updateTable('receiptScans')
+    .set({ reading: null })
+    .where('receiptId', '=', receiptId)
+    .execute();
+}

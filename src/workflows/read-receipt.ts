@@ -1,72 +1,90 @@
-import { getLocalDay } from '../model/day';
-import type { Reading } from '../model/reading';
-import { OCR_FIELD_NAMES, type OcrFields, type Receipt } from '../model/receipt';
-import type { ReceiptImage } from '../model/receipt-image';
+import { rotateCrop, type ReceiptImage } from '../model/receipt-image';
 import type { PageText } from '../model/recognized-text';
-import { parseReceipt, type ParseContext, type ParsedReceipt } from '../scan/parse/parse-receipt';
-import { recognizeText } from '../scan/recognize-text';
+import { renderRotatedPage, type EncodedImage } from '../scan/image/render-page';
+import type { UprightText } from '../scan/orientation/find-upright-text';
+import { rotatePageText } from '../scan/orientation/rotate-page-text';
 import { listReceiptImages } from '../storage/receipt-images';
-import { getUneditedDraft, upsertReceipt } from '../storage/receipts';
-import { getPageText, replacePageText, replaceScan } from '../storage/scans';
-import type { Db } from '../storage/schema';
-import { getSettings } from '../storage/settings';
+import { getPageText, replacePageText } from '../storage/scans';
+import { discardFiles } from '../storage/stored-files';
 import { runInTransaction } from '../storage/transaction';
+import { getOcrCopyPath, writePageFiles } from './pages/page-files';
+import { getPageLocks } from './pages/page-locks';
+import { findPage, swapPageFiles, type PageKey } from './pages/page-rows';
+import { loadOcrCopy, recognizeUpright } from './pages/recognize-page';
+import { refreshScan } from './pages/refresh-scan';
 import type { Services } from './services';
 
-function applyReading(draft: Receipt, reading: Reading): Receipt {
-  const ocrFields: OcrFields = {};
-  for (const name of OCR_FIELD_NAMES) {
-    const field = reading[name];
-    if (field) ocrFields[name] = field.confidence;
-  }
-  return {
-    ...draft,
-    store: reading.store?.value ?? '',
-    date: reading.date?.value ?? null,
-    totalMinor: reading.total?.value ?? null,
-    taxMinor: reading.tax?.value ?? null,
-    currency: reading.amountCurrency,
-    paymentMethod: reading.paymentMethod?.value ?? null,
-    ocrFields,
-    scannedStore: reading.store?.value ?? null,
-  };
+async function storePageText(services: Services, page: ReceiptImage, pageText: PageText) {
+  await runInTransaction(services.db, async (transaction) => {
+    await replacePageText(transaction, page.id, pageText);
+    await refreshScan(transaction, services.system, page.receiptId);
+  });
+  await discardFiles(services.files, [getOcrCopyPath(page.filePath)]);
 }
 
-async function loadPageText(services: Services, image: ReceiptImage): Promise<PageText> {
-  const { db, files, textRecognizer } = services;
-  const storedText = await getPageText(db, image.id);
-  if (storedText) return storedText;
-  const pageText = await recognizeText(textRecognizer, files.getUri(image.filePath), image);
-  await replacePageText(db, image.id, pageText);
-  return pageText;
-}
-
-export async function getParseContext({ db, system }: Services): Promise<ParseContext> {
-  const { dateFormat, defaultCurrency } = await getSettings(db);
-  return { dateFormat, defaultCurrency, today: getLocalDay(system.getNow()) };
-}
-
-/** Stores the scan, and fills the receipt's fields unless the user has saved it. */
-export function storeParsedReceipt(
-  db: Db,
-  receiptId: string,
-  parsed: ParsedReceipt,
+/** Turns a new photo upright. A page whose rotation the user has chosen or accepted keeps it. */
+async function storeUprightText(
+  services: Services,
+  page: ReceiptImage,
+  ocrCopy: EncodedImage,
+  { quarterTurns, pageText }: UprightText,
 ): Promise<void> {
-  return runInTransaction(db, async (transaction) => {
-    await replaceScan(transaction, receiptId, parsed);
-    const draft = await getUneditedDraft(transaction, receiptId);
-    if (draft) {
-      await upsertReceipt(transaction, applyReading(draft, parsed.reading), { isEdited: false });
+  if (quarterTurns === 0 || page.crop === null || page.crop.isRotationManual) {
+    await storePageText(services, page, rotatePageText(pageText, (4 - quarterTurns) % 4));
+    return;
+  }
+  const pageFiles = await writePageFiles(services, {
+    ...page,
+    ...renderRotatedPage(services.skia, ocrCopy.jpeg, quarterTurns),
+    ocrCopy: null,
+    crop: rotateCrop(page.crop, quarterTurns),
+  });
+  await swapPageFiles(services, page, { pageFiles, pageText });
+}
+
+/** Stores nothing if the page is changed or removed during OCR. */
+async function readPage(services: Services, pageKey: PageKey): Promise<void> {
+  const { runEdit } = getPageLocks(services);
+  const { page, ocrCopy } = await runEdit(async () => {
+    const storedPage = await findPage(services.db, pageKey);
+    return { page: storedPage, ocrCopy: storedPage && (await loadOcrCopy(services, storedPage)) };
+  });
+  if (!page) return;
+  if (!ocrCopy) {
+    await storePageText(services, page, { width: page.width, height: page.height, lines: [] });
+    return;
+  }
+  const uprightText = await recognizeUpright(services, ocrCopy);
+  await runEdit(async () => {
+    const currentPage = await findPage(services.db, pageKey);
+    if (currentPage?.filePath !== page.filePath) return;
+    await storeUprightText(services, currentPage, ocrCopy, uprightText);
+  });
+}
+
+async function findUnreadPage({ db }: Services, receiptId: string): Promise<ReceiptImage | null> {
+  for (const page of await listReceiptImages(db, receiptId)) {
+    if (!(await getPageText(db, page.id))) return page;
+  }
+  return null;
+}
+
+/** Recognises the pages that have no text yet. Pages may be added and edited while it runs. */
+export function readReceipt(services: Services, receiptId: string): Promise<void> {
+  return getPageLocks(services).runReading(async () => {
+    let page = await findUnreadPage(services, receiptId);
+    while (page) {
+      await readPage(services, page);
+      page = await findUnreadPage(services, receiptId);
     }
   });
 }
 
-/** Recognises the pages that have no text yet, and parses all pages as one receipt. */
-export async function readReceipt(services: Services, receiptId: string): Promise<void> {
-  const pages: PageText[] = [];
-  for (const image of await listReceiptImages(services.db, receiptId)) {
-    pages.push(await loadPageText(services, image));
-  }
-  const parsed = parseReceipt(pages, await getParseContext(services));
-  await storeParsedReceipt(services.db, receiptId, parsed);
+/** Recognises every page again. */
+export function rereadReceipt(services: Services, receiptId: string): Promise<void> {
+  return getPageLocks(services).runReading(async () => {
+    for (const page of await listReceiptImages(services.db, receiptId)) {
+      await readPage(services, page);
+    }
+  });
 }

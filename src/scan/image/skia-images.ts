@@ -4,12 +4,31 @@ import type { SkiaApi } from '../../ports/skia';
 import { DamagedPhotoError } from './inspect-photo';
 
 /** The result is upright, whatever the EXIF orientation. The caller must dispose of it. */
-export function decodePhoto({ Skia }: SkiaApi, bytes: Uint8Array): SkImage {
-  const data = Skia.Data.fromBytes(bytes);
-  const image = Skia.Image.MakeImageFromEncoded(data);
+export function decodePhoto(skia: SkiaApi, bytes: Uint8Array): SkImage {
+  const data = skia.Skia.Data.fromBytes(bytes);
+  const encodedImage = skia.Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
-  if (!image) throw new DamagedPhotoError();
-  return image;
+  if (!encodedImage) throw new DamagedPhotoError();
+  // Native Skia decodes lazily, and again at each draw if the pixels don't fit its cache.
+  return consumeImage(encodedImage, (image) =>
+    drawImage(skia, getImageSize(image), (canvas) => canvas.drawImage(image, 0, 0)),
+  );
+}
+
+export function getImageSize(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+/** Passes `image` to the synchronous `operation`, and then disposes of it. */
+export function consumeImage<Result>(
+  image: SkImage,
+  operation: (image: SkImage) => Result,
+): Result {
+  try {
+    return operation(image);
+  } finally {
+    image.dispose();
+  }
 }
 
 /** Returns what `draw` paints on a white canvas of `size`. The caller must dispose of it. */

@@ -1,0 +1,40 @@
+import { DIRECTORIES } from '../../model/directories';
+import type { PickedFile } from '../../ports/files';
+import { assertPhotoByteCount, inspectPhoto } from '../../scan/image/inspect-photo';
+import { OCR_MAX_SIDE } from '../../scan/image/render-page';
+import { discardFiles } from '../../storage/stored-files';
+import type { Services } from '../services';
+
+/** Copies `file` into the app's directory and returns its path. Releases `file` in any case. */
+export async function storeOriginal(
+  { files, system }: Pick<Services, 'files' | 'system'>,
+  file: PickedFile,
+): Promise<string> {
+  const originalPath = `${DIRECTORIES.originals}/${system.createId()}`;
+  try {
+    assertPhotoByteCount(file.byteCount ?? 0);
+    await files.copyFromUri(file.uri, originalPath);
+    // Not every source reports `byteCount`.
+    assertPhotoByteCount((await files.getInfo(originalPath))?.byteCount ?? 0);
+    return originalPath;
+  } catch (error) {
+    await discardFiles(files, [originalPath]);
+    throw error;
+  } finally {
+    await file.release();
+  }
+}
+
+/** Validates the photo at `originalPath`. `photoBytes` is a version that Skia can safely decode. */
+export async function loadOriginal(
+  { files, photoConverter }: Pick<Services, 'files' | 'photoConverter'>,
+  originalPath: string,
+) {
+  const sourceBytes = await files.readBytes(originalPath);
+  const header = inspectPhoto(sourceBytes);
+  const photoBytes =
+    header.isSkiaFormat && Math.max(header.width, header.height) <= OCR_MAX_SIDE
+      ? sourceBytes
+      : await photoConverter.convertToJpeg(files.getUri(originalPath), OCR_MAX_SIDE);
+  return { sourceBytes, photoBytes };
+}

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,46 +8,18 @@ import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigator } from './navigator';
 import type { Ports } from './ports/ports';
-import { StartFailureScreen } from './screens/recovery/start-failure-screen';
-import { getCategoriesQuery, getSettingsQuery } from './screens/shared/queries';
+import { ServicesProvider } from './screens/recovery/services-provider';
 import { createQueryClient } from './screens/shared/query-client';
 import type { RouteParams } from './screens/shared/routes';
-import { ServicesContext } from './screens/shared/services';
 import { useAppTheme } from './ui/theme';
 import { ToastHost } from './ui/toast';
-import { startApp } from './workflows/start-app';
 
 interface AppProps {
   ports: Ports;
   linking?: LinkingOptions<RouteParams>;
 }
 
-function StartedApp({ ports, linking }: AppProps) {
-  const startup = useQuery({
-    queryKey: ['startup'],
-    queryFn: async ({ client }) => {
-      const services = await startApp(ports);
-      await client.fetchQuery(getSettingsQuery(services.db));
-      await client.fetchQuery(getCategoriesQuery(services.db));
-      return services;
-    },
-    structuralSharing: false,
-    throwOnError: false,
-  });
-  if (startup.isPending) return null;
-  if (startup.isError) {
-    return <StartFailureScreen error={startup.error} onRetry={() => void startup.refetch()} />;
-  }
-  return (
-    <ServicesContext value={startup.data}>
-      <Portal.Host>
-        <Navigator linking={linking} />
-      </Portal.Host>
-    </ServicesContext>
-  );
-}
-
-export function App(props: AppProps) {
+export function App({ ports, linking }: AppProps) {
   const { palette, paperTheme } = useAppTheme();
   const [queryClient] = useState(createQueryClient);
   return (
@@ -57,7 +29,11 @@ export function App(props: AppProps) {
           <QueryClientProvider client={queryClient}>
             <PaperProvider theme={paperTheme}>
               <StatusBar />
-              <StartedApp {...props} />
+              <ServicesProvider ports={ports}>
+                <Portal.Host>
+                  <Navigator linking={linking} />
+                </Portal.Host>
+              </ServicesProvider>
               <ToastHost />
             </PaperProvider>
           </QueryClientProvider>

@@ -5,6 +5,7 @@ import { CategoriesScreen } from './screens/categories/categories-screen';
 import { ExportScreen } from './screens/export/export-screen';
 import { IncomingFilesListener } from './screens/imports/incoming-files-listener';
 import { ListScreen } from './screens/list/list-screen';
+import { ScreenErrorBoundary } from './screens/recovery/screen-error-boundary';
 import { ReviewScreen } from './screens/review/review-screen';
 import { useCategories, useSettings } from './screens/shared/queries';
 import type { RouteParams } from './screens/shared/routes';
@@ -20,6 +21,7 @@ export function Navigator({ linking }: { linking?: LinkingOptions<RouteParams> }
   return (
     <NavigationContainer linking={linking} theme={navigationTheme}>
       <Stack.Navigator
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
         screenOptions={{
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',

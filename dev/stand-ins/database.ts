@@ -12,5 +12,6 @@ export function createDatabase(): Database {
         throw String(cause).includes('SQLITE_FULL') ? new StorageFullError({ cause }) : cause;
       }
     },
+    deleteFile: () => worker.deleteFile(),
   };
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { StorageFullError } from '../model/errors';
 import type { Files } from '../ports/files';
 import { encodePath } from './file-uris';
@@ -53,7 +54,8 @@ export const files: Files = {
   },
   async listNames(directoryPath) {
     const directory = new Directory(getUri(directoryPath));
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    // `Directory.list` blocks the JavaScript thread and creates a native object for each entry.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
   readBytes(path) {
     return new File(getUri(path)).bytes();

@@ -33,6 +33,7 @@ export const INITIAL_SCHEMA = [
     CHECK (status = 'draft' OR (store <> '' AND date IS NOT NULL AND coalesce(totalMinor, 0) > 0))
   ) STRICT`,
   `CREATE INDEX receiptsByDate ON receipts (sortDate, createdAt, id)`,
+  `CREATE INDEX receiptsByUpdatedAt ON receipts (updatedAt)`,
   `CREATE INDEX receiptsByCategory ON receipts (categoryId)`,
   `CREATE INDEX receiptsByTotal ON receipts (totalMinor, date, currency)`,
   `CREATE INDEX reviewedByStoreKey ON receipts (storeKey, updatedAt) WHERE status = 'reviewed'`,
@@ -54,6 +55,9 @@ export const INITIAL_SCHEMA = [
     UNIQUE (receiptId, pageIndex)
   ) STRICT`,
   `CREATE INDEX receiptImagesBySourceHash ON receiptImages (sourceHash)`,
+  `CREATE INDEX receiptImagesByThumbnailPath ON receiptImages (thumbnailPath)`,
+  `CREATE INDEX receiptImagesByOriginalPath ON receiptImages (originalPath)
+    WHERE originalPath IS NOT NULL`,
 
   `CREATE TABLE pageTexts (
     imageId TEXT PRIMARY KEY REFERENCES receiptImages (id) ON DELETE CASCADE,

@@ -10,7 +10,8 @@ const DEVICE_PACKAGES = [
 const ALLOWED_LAYERS = {
   model: [],
   ports: ['model'],
-  phone: ['model', 'ports'],
+  pdf: ['model', 'ports'],
+  phone: ['model', 'ports', 'pdf'],
   scan: ['model', 'ports'],
   storage: ['model', 'ports'],
   export: ['model', 'ports'],
@@ -40,6 +41,11 @@ const rules = [
     name: 'only-the-phone-entry-imports-adapters',
     from: { pathNot: '^(index\\.tsx?$|src/phone/)' },
     to: { path: '^src/phone/' },
+  },
+  {
+    name: 'only-the-webview-page-imports-pdfjs',
+    from: { path: '^src/', pathNot: '^src/(pdf/|phone/pdf/converter-page)' },
+    to: { path: '^src/pdf/|node_modules/pdfjs-dist/' },
   },
   {
     name: 'only-adapters-import-device-packages',

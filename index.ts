@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, Fragment } from 'react';
 import { App } from './src/app';
 import { archiver } from './src/phone/archiver';
 import { camera } from './src/phone/camera';
@@ -7,6 +7,7 @@ import { database } from './src/phone/database';
 import { documentPicker } from './src/phone/document-picker';
 import { files } from './src/phone/files';
 import { incomingFiles } from './src/phone/incoming-files';
+import { pdfConverter, PdfConverterHost } from './src/phone/pdf/pdf-converter';
 import { photoConverter } from './src/phone/photo-converter';
 import { sharing } from './src/phone/sharing';
 import { skia } from './src/phone/skia';
@@ -21,6 +22,7 @@ const ports: Ports = {
   documentPicker,
   files,
   incomingFiles,
+  pdfConverter,
   photoConverter,
   sharing,
   skia,
@@ -28,4 +30,6 @@ const ports: Ports = {
   textRecognizer,
 };
 
-registerRootComponent(() => createElement(App, { ports }));
+registerRootComponent(() =>
+  createElement(Fragment, null, createElement(App, { ports }), createElement(PdfConverterHost)),
+);

@@ -8,6 +8,7 @@ import { showSamplePanel } from './page/sample-panel';
 import { acquireTabLock } from './page/tab-lock';
 import { applyTextScale } from './page/text-scale';
 import { createBrowserPorts } from './stand-ins/browser-ports';
+import { loadPdfScript } from './stand-ins/pdf-converter';
 import { startOcrWorker } from './stand-ins/text-recognizer';
 
 declare global {
@@ -36,7 +37,11 @@ async function startDevApp(): Promise<void> {
   const ports = (await globalThis.customizePorts?.(browserPorts)) ?? browserPorts;
   registerRootComponent(() => <App ports={ports} linking={linking} />);
   showSamplePanel();
-  if (ports.textRecognizer === browserPorts.textRecognizer) startOcrWorker();
+  if (ports.textRecognizer === browserPorts.textRecognizer) {
+    // Loaded now, so that reading works after the browser goes offline.
+    startOcrWorker();
+    void loadPdfScript();
+  }
 }
 
 void startDevApp();

@@ -1,6 +1,7 @@
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { readPdfjsData } from '../../plugins/inline-pdfjs-data';
 
 export const DEV_DIRECTORY = path.resolve(__dirname, '..');
 
@@ -27,6 +28,15 @@ export async function buildBrowserAssets(): Promise<void> {
     outdir: OUTPUT_DIRECTORY,
     bundle: true,
     format: 'esm',
+  });
+  await build({
+    absWorkingDir: DEV_DIRECTORY,
+    entryPoints: ['page/pdf-frame.ts'],
+    outdir: OUTPUT_DIRECTORY,
+    bundle: true,
+    format: 'esm',
+    minify: true,
+    define: { __PDFJS_DATA__: JSON.stringify(readPdfjsData()) },
   });
   for (const sourcePath of COPIED_FILES) {
     await cp(sourcePath, path.join(OUTPUT_DIRECTORY, path.basename(sourcePath)));

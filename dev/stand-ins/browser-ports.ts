@@ -5,6 +5,7 @@ import { createDatabase } from './database';
 import { documentPicker } from './document-picker';
 import { files, openFile, startFileServer } from './files';
 import { incomingFiles } from './incoming-files';
+import { pdfConverter } from './pdf-converter';
 import { photoConverter } from './photo-converter';
 import { sharing } from './sharing';
 import { loadSkia } from './skia';
@@ -21,6 +22,7 @@ export async function createBrowserPorts(): Promise<Ports> {
     documentPicker,
     files,
     incomingFiles,
+    pdfConverter,
     photoConverter,
     sharing,
     skia,

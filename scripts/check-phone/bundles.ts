@@ -30,5 +30,7 @@ export async function checkBundles(): Promise<void> {
     assert.ok(modules.includes('/src/phone/database.ts'), `The ${platform} bundle has no adapters`);
     const developmentModules = modules.filter((name) => /^\/(dev|test|bench|scripts)\//.test(name));
     assert.deepEqual(developmentModules, [], `The ${platform} bundle holds development modules`);
+    const pdfjsModules = modules.filter((name) => name.includes('/pdfjs-dist/'));
+    assert.deepEqual(pdfjsModules, [], `The ${platform} bundle holds pdf.js`);
   }
 }

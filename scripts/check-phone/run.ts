@@ -2,6 +2,7 @@ import { checkAndroidProject } from './android-project';
 import { checkAutolinking } from './autolinking';
 import { checkBundles } from './bundles';
 import { checkIosProject } from './ios-project';
+import { checkPdfPage } from './pdf-page';
 import { prebuildProjects } from './prebuild';
 
 async function checkPhoneBuild(): Promise<void> {
@@ -10,6 +11,7 @@ async function checkPhoneBuild(): Promise<void> {
   await checkAndroidProject(projectDirectory);
   await checkIosProject(projectDirectory);
   await checkBundles();
+  await checkPdfPage();
   console.log('The phone build passed every check.');
 }
 

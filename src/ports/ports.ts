@@ -4,6 +4,7 @@ import type { Database } from './database';
 import type { DocumentPicker } from './document-picker';
 import type { Files } from './files';
 import type { IncomingFiles } from './incoming-files';
+import type { PdfConverter } from './pdf-converter';
 import type { Sharing } from './sharing';
 import type { SkiaApi } from './skia';
 import type { System } from './system';
@@ -17,6 +18,7 @@ export interface Ports {
   documentPicker: DocumentPicker;
   files: Files;
   incomingFiles: IncomingFiles;
+  pdfConverter: PdfConverter;
   photoConverter: PhotoConverter;
   sharing: Sharing;
   skia: SkiaApi;

@@ -7,6 +7,7 @@ import type { System } from '../../src/ports/system';
 import { CLEAR_RECEIPT_LINES, TEST_NOW } from '../fixtures/receipts';
 import { createTestDatabase } from './database';
 import { createNodeFiles, createTemporaryDirectory } from './files';
+import { createFakePdfConverter } from './pdf-converter';
 import { loadNodeSkia } from './skia';
 import { createFixedRecognizer } from './text-recognizer';
 
@@ -31,6 +32,7 @@ export async function createTestPorts(
   rootDirectory = createTemporaryDirectory(),
 ): Promise<Ports> {
   const files = overrides.files ?? createNodeFiles(rootDirectory);
+  const skia = await loadNodeSkia();
   return {
     archiver: createArchiver(files, (filePath) => openAsBlob(path.join(rootDirectory, filePath))),
     camera: {
@@ -42,9 +44,10 @@ export async function createTestPorts(
     documentPicker: { pickFiles: async () => [] },
     files,
     incomingFiles: { subscribe: () => () => {} },
+    pdfConverter: createFakePdfConverter(files, skia),
     photoConverter: { convertToJpeg: () => rejectCall('photoConverter.convertToJpeg') },
     sharing: { retentionMs: 0, shareFile: async () => {} },
-    skia: await loadNodeSkia(),
+    skia,
     system: createTestSystem(),
     textRecognizer: createFixedRecognizer(CLEAR_RECEIPT_LINES),
     ...overrides,

@@ -6,6 +6,7 @@ import { parseTypedAmount } from './typed-amount';
 export const MAX_SEARCH_LENGTH = 100;
 
 const TYPED_DECIMALS = /[.,]\d/;
+const GROUP_SEPARATORS = /[.,](?=\d{3}(?!\d))/g;
 
 /** Totals from `minMinor` to `maxMinor`, both included, in any of `currencies`. */
 interface AmountRange {
@@ -38,7 +39,9 @@ function parseAmountRanges(text: string): AmountRange[] {
 }
 
 function createSearchTerm(text: string): SearchTerm {
-  return { foldedText: foldText(text), amountRanges: parseAmountRanges(text) };
+  // A form refuses `1,280` as ambiguous, but a search can try both readings.
+  const readings = new Set([text, text.replace(GROUP_SEPARATORS, '')]);
+  return { foldedText: foldText(text), amountRanges: [...readings].flatMap(parseAmountRanges) };
 }
 
 /** One term for each word, all of which must match. An amount such as `1 234,56 €` is one term. */

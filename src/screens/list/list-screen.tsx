@@ -1,91 +1,74 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { formatCount } from '../../model/format-count';
-import { LIST_PAGE_SIZE, listReceipts, type ListCursor } from '../../storage/receipt-list';
-import { BottomBar, MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { useCallback, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isFilterActive } from '../../model/receipt-filter';
 import { IconButton } from '../../ui/icon-button';
 import { SPACING } from '../../ui/theme';
 import { useTotals } from '../shared/queries';
 import type { ScreenProps } from '../shared/routes';
-import { useServices } from '../shared/services';
-import { TotalsSlip } from '../shared/totals-slip';
-import { MenuSheet } from './menu-sheet';
-import { ReceiptRow } from './receipt-row';
+import { MainBar } from './main-bar';
+import { ReceiptList } from './receipt-list';
+import { SearchField } from './search-field';
+import { SelectionBar } from './selection-bar';
+import { useListFilter } from './use-list-filter';
+import { useSelection } from './use-selection';
 
-export function ListScreen({ navigation, route }: ScreenProps<'List'>) {
-  const { db } = useServices();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const filter = route.params?.filter ?? {};
-  const totals = useTotals(filter).data;
-  const { data, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['receipts', 'list', filter],
-    queryFn: ({ pageParam }) => listReceipts(db, filter, pageParam),
-    initialPageParam: null as ListCursor | null,
-    getNextPageParam: (lastPage) => lastPage[LIST_PAGE_SIZE - 1],
-  });
-  if (!data || !totals) return null;
+export function ListScreen({ route }: ScreenProps<'List'>) {
+  const [filter, setFilter] = useListFilter(route.params?.filter);
+  // The search field shows a keystroke before the list renders its result.
+  const listedFilter = useDeferredValue(filter);
+  const { selectedIds, selectReceipts, toggleReceipt, endSelection } = useSelection(listedFilter);
+  const libraryTotals = useTotals({}).data;
+  const isLibraryEmpty = libraryTotals?.receiptCount === 0;
+  const clearFilter = useCallback(() => setFilter({}), [setFilter]);
 
   return (
     <View style={styles.screen}>
-      <FlatList
-        data={data.pages.flat()}
-        contentContainerStyle={styles.content}
-        onEndReached={() => void fetchNextPage()}
-        renderItem={({ item }) => (
-          <ReceiptRow
-            item={item}
-            onPress={() => navigation.navigate('Review', { receiptId: item.id })}
+      {libraryTotals && (!isLibraryEmpty || isFilterActive(filter)) && (
+        <View style={styles.toolbar}>
+          <SearchField
+            value={filter.searchText ?? ''}
+            onChange={(searchText) => setFilter({ ...filter, searchText: searchText || undefined })}
           />
-        )}
-        ListHeaderComponent={
-          <TotalsSlip
-            caption={formatCount(totals.receiptCount, 'receipt')}
-            currencies={totals.currencies}
-          >
-            {totals.draftCount > 0 && (
-              <Button
-                label={formatCount(
-                  totals.draftCount,
-                  'receipt needs review',
-                  'receipts need review',
-                )}
-                variant="text"
-                onPress={() => navigation.navigate('ReviewQueue')}
-              />
-            )}
-          </TotalsSlip>
-        }
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={
-          <EmptyState title="No receipts yet" message="Everything stays on this phone">
-            <Button
-              label="Add without photo"
-              variant="text"
-              onPress={() => navigation.navigate('Review', {})}
+          {selectedIds ? (
+            <IconButton icon="close" label="Cancel" hasCaption onPress={endSelection} />
+          ) : (
+            <IconButton
+              icon="checkbox-multiple-marked-outline"
+              label="Select"
+              hasCaption
+              onPress={() => selectReceipts([])}
             />
-            <Button label="Restore" variant="text" onPress={() => navigation.navigate('Restore')} />
-          </EmptyState>
-        }
+          )}
+        </View>
+      )}
+      <ReceiptList
+        filter={listedFilter}
+        selectedIds={selectedIds}
+        onToggle={toggleReceipt}
+        onClearFilter={clearFilter}
       />
-      <BottomBar>
-        <Button
-          label="Scan"
-          icon="camera-outline"
-          onPress={() => navigation.navigate('Capture')}
-          style={MAIN_ACTION_STYLE}
+      {selectedIds ? (
+        <SelectionBar
+          filter={listedFilter}
+          selectedIds={[...selectedIds]}
+          onSelect={selectReceipts}
+          onDone={endSelection}
         />
-        <IconButton icon="menu" label="Menu" hasCaption onPress={() => setIsMenuOpen(true)} />
-      </BottomBar>
-      {isMenuOpen && <MenuSheet onClose={() => setIsMenuOpen(false)} />}
+      ) : (
+        libraryTotals && <MainBar filter={filter} onFilterChange={setFilter} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1 },
-  header: { padding: SPACING.lg },
+  toolbar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingBottom: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+  },
 });

@@ -1,11 +1,22 @@
 import type { Insertable, Selectable } from 'kysely';
 import { foldText } from '../model/fold-text';
 import type { OcrFields, Receipt } from '../model/receipt';
+import { createStoreKey } from '../model/store-name';
 import type { Db, Schema } from './schema';
+
+export interface StoreKeys {
+  storeKey: string;
+  scannedStoreKey: string;
+}
+
+export function createStoreKeys({ store, scannedStore }: Receipt): StoreKeys {
+  return { storeKey: createStoreKey(store), scannedStoreKey: createStoreKey(scannedStore ?? '') };
+}
 
 function serializeReceipt(receipt: Receipt): Insertable<Schema['receipts']> {
   return {
     ...receipt,
+    ...createStoreKeys(receipt),
     isManual: receipt.isManual ? 1 : 0,
     isDuplicateKept: receipt.isDuplicateKept ? 1 : 0,
     ocrFields: JSON.stringify(receipt.ocrFields),

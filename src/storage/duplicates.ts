@@ -1,0 +1,133 @@
+import { sql } from 'kysely';
+import type { Receipt } from '../model/receipt';
+import type { ReceiptFilter } from '../model/receipt-filter';
+import { areStoreKeysAlike } from '../model/store-name';
+import { selectReceipts } from './receipt-selection';
+import { createStoreKeys, deserializeReceipt, type StoreKeys } from './receipts';
+import type { Db } from './schema';
+
+export interface Duplicate {
+  receipt: Receipt;
+  reason: 'sameFile' | 'sameValues';
+}
+
+interface GroupMember extends StoreKeys {
+  id: string;
+  isDuplicateKept: 0 | 1;
+  groupKey: string;
+}
+
+const HASHED_TABLES = ['receiptImages', 'attachments'] as const;
+
+function haveAlikeStores(first: StoreKeys, second: StoreKeys): boolean {
+  return [first.storeKey, first.scannedStoreKey].some(
+    (key) =>
+      areStoreKeysAlike(key, second.storeKey) || areStoreKeysAlike(key, second.scannedStoreKey),
+  );
+}
+
+/** Later drafts are left out, so that a pair in the queue brings one warning, on its second. */
+function selectPossibleOriginals(db: Db, { id, createdAt }: Receipt) {
+  return db
+    .selectFrom('receipts')
+    .selectAll()
+    .where('id', '<>', id)
+    .where(sql<boolean>`(status = 'reviewed' OR (createdAt, id) < (${createdAt}, ${id}))`);
+}
+
+async function findWithSameFile(db: Db, receipt: Receipt) {
+  const idQueries = HASHED_TABLES.map(
+    (table) => sql`
+      SELECT other.receiptId FROM ${sql.table(table)} AS own
+      JOIN ${sql.table(table)} AS other USING (sourceHash)
+      WHERE own.receiptId = ${receipt.id}`,
+  );
+  return selectPossibleOriginals(db, receipt)
+    .where(sql<boolean>`id IN (${sql.join(idQueries, sql` UNION ALL `)})`)
+    .limit(1)
+    .executeTakeFirst();
+}
+
+async function findWithSameValues(db: Db, receipt: Receipt) {
+  const { date, totalMinor, currency } = receipt;
+  if (date === null || totalMinor === null) return undefined;
+  const rows = await selectPossibleOriginals(db, receipt)
+    .where('totalMinor', '=', totalMinor)
+    .where('date', '=', date)
+    .where('currency', '=', currency)
+    .execute();
+  const storeKeys = createStoreKeys(receipt);
+  return rows.find((row) => haveAlikeStores(row, storeKeys));
+}
+
+/** Finds a stored receipt that `receipt` seems to repeat. `receipt` may hold unsaved values. */
+export async function findDuplicate(db: Db, receipt: Receipt): Promise<Duplicate | null> {
+  if (receipt.isDuplicateKept) return null;
+  const sameFileRow = await findWithSameFile(db, receipt);
+  if (sameFileRow) return { receipt: deserializeReceipt(sameFileRow), reason: 'sameFile' };
+  const sameValuesRow = await findWithSameValues(db, receipt);
+  if (sameValuesRow) return { receipt: deserializeReceipt(sameValuesRow), reason: 'sameValues' };
+  return null;
+}
+
+/** Both receipts are marked, so that neither warns again while a third copy still does. */
+export async function markDuplicatesKept(db: Db, receiptIds: [string, string]): Promise<void> {
+  await db
+    .updateTable('receipts')
+    .set({ isDuplicateKept: 1 })
+    .where('id', 'in', receiptIds)
+    .execute();
+}
+
+/** The selected receipts that share their values or a file with another, kept and older first. */
+async function listGroupMembers(
+  db: Db,
+  filter: ReceiptFilter,
+  reason: Duplicate['reason'],
+): Promise<GroupMember[]> {
+  const selection = selectReceipts(db, filter).select('receipts.id');
+  const memberQueries =
+    reason === 'sameValues'
+      ? [selection.select(sql`date || currency || totalMinor`.as('groupKey'))]
+      : HASHED_TABLES.map((table) =>
+          selection
+            .innerJoin(`${table} as file`, 'file.receiptId', 'receipts.id')
+            .select('file.sourceHash as groupKey'),
+        );
+  const members = sql.join(
+    memberQueries.map((query) => sql`SELECT * FROM ${query}`),
+    sql` UNION ALL `,
+  );
+  const { rows } = await sql<GroupMember>`
+    WITH members AS (${members})
+    SELECT DISTINCT id, groupKey, isDuplicateKept, storeKey, scannedStoreKey
+    FROM members CROSS JOIN receipts USING (id)
+    WHERE groupKey IN (SELECT groupKey FROM members GROUP BY groupKey HAVING count(*) > 1)
+    ORDER BY isDuplicateKept DESC, createdAt, id`.execute(db);
+  return rows;
+}
+
+function listRepeatedIds(
+  members: GroupMember[],
+  isRepeat: (original: GroupMember, member: GroupMember) => boolean,
+): string[] {
+  const originalsByGroup = new Map<string, GroupMember[]>();
+  const repeatedIds: string[] = [];
+  for (const member of members) {
+    const originals = originalsByGroup.get(member.groupKey) ?? [];
+    if (!member.isDuplicateKept && originals.some((original) => isRepeat(original, member))) {
+      repeatedIds.push(member.id);
+    } else {
+      originalsByGroup.set(member.groupKey, [...originals, member]);
+    }
+  }
+  return repeatedIds;
+}
+
+/** How many selected receipts repeat another selected one and were not kept. A pair counts as 1. */
+export async function countLikelyDuplicates(db: Db, filter: ReceiptFilter): Promise<number> {
+  return new Set([
+    ...listRepeatedIds(await listGroupMembers(db, filter, 'sameFile'), () => true),
+    ...listRepeatedIds(await listGroupMembers(db, filter, 'sameValues'), haveAlikeStores),
+  ]).size;
+}

@@ -22,6 +22,14 @@ jest.mock('react-native-image-crop-picker', () => ({
   cleanSingle: jest.fn(),
 }));
 
+// jest-expo's double for the legacy API returns nothing, so this one reads the in-memory module.
+jest.mock('expo-file-system/legacy', () => ({
+  async readDirectoryAsync(uri) {
+    const { Directory } = jest.requireActual('expo-file-system');
+    return new Directory(uri).list().map((entry) => entry.name);
+  },
+}));
+
 // The query cache's garbage-collection timers would keep the Jest worker alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

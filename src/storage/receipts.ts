@@ -1,8 +1,9 @@
-import type { Insertable, Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import { foldText } from '../model/fold-text';
 import type { OcrFields, Receipt } from '../model/receipt';
 import { createStoreKey } from '../model/store-name';
 import type { Db, Schema } from './schema';
+import { createValueList } from './value-list';
 
 export interface StoreKeys {
   storeKey: string;
@@ -75,8 +76,13 @@ export async function upsertReceipt(
     .execute();
 }
 
-/** Rows that belong to the receipt go with it, by cascade. Its files are left to the caller. */
-export async function deleteReceiptRow(db: Db, id: string): Promise<void> {
-  await db.deleteFrom('receipts').where('id', '=', id).execute();
-  await db.replaceInto('deletedReceipts').values({ id }).execute();
+/** Rows that belong to the receipts go with them, by cascade. Files are left to the caller. */
+export async function deleteReceiptRows(db: Db, ids: readonly string[]): Promise<void> {
+  const idList = createValueList(ids);
+  await db.deleteFrom('receipts').where('id', 'in', idList).execute();
+  await sql`REPLACE INTO deletedReceipts (id) SELECT * FROM ${idList}`.execute(db);
+}
+
+export function deleteReceiptRow(db: Db, id: string): Promise<void> {
+  return deleteReceiptRows(db, [id]);
 }

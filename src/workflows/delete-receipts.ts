@@ -1,4 +1,4 @@
-import { deleteReceiptRow } from '../storage/receipts';
+import { deleteReceiptRows } from '../storage/receipts';
 import { discardFiles, listReferencedPaths } from '../storage/stored-files';
 import { runInTransaction } from '../storage/transaction';
 import type { Services } from './services';
@@ -12,8 +12,8 @@ export async function deleteReceipts(
   await runInTransaction(db, async (transaction) => {
     for (const receiptId of receiptIds) {
       paths.push(...(await listReferencedPaths(transaction, receiptId)));
-      await deleteReceiptRow(transaction, receiptId);
     }
+    await deleteReceiptRows(transaction, receiptIds);
   });
   await discardFiles(files, paths);
 }

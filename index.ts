@@ -9,6 +9,7 @@ import { files } from './src/phone/files';
 import { incomingFiles } from './src/phone/incoming-files';
 import { pdfConverter, PdfConverterHost } from './src/phone/pdf/pdf-converter';
 import { photoConverter } from './src/phone/photo-converter';
+import { printer } from './src/phone/printer';
 import { sharing } from './src/phone/sharing';
 import { skia } from './src/phone/skia';
 import { system } from './src/phone/system';
@@ -24,6 +25,7 @@ const ports: Ports = {
   incomingFiles,
   pdfConverter,
   photoConverter,
+  printer,
   sharing,
   skia,
   system,

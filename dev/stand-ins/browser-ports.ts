@@ -7,6 +7,7 @@ import { files, openFile, startFileServer } from './files';
 import { incomingFiles } from './incoming-files';
 import { pdfConverter } from './pdf-converter';
 import { photoConverter } from './photo-converter';
+import { printer } from './printer';
 import { sharing } from './sharing';
 import { loadSkia } from './skia';
 import { system } from './system';
@@ -24,6 +25,7 @@ export async function createBrowserPorts(): Promise<Ports> {
     incomingFiles,
     pdfConverter,
     photoConverter,
+    printer,
     sharing,
     skia,
     system,

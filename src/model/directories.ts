@@ -10,4 +10,6 @@ export const DIRECTORIES = {
   temporary: 'cache/temporary',
   /** Files handed to the share sheet, one subdirectory for each. */
   outgoing: 'cache/outgoing',
+  /** Where expo-print writes. A crash during a PDF export can leave receipt text here. */
+  printed: 'cache/Print',
 } as const;

@@ -5,6 +5,7 @@ import type { DocumentPicker } from './document-picker';
 import type { Files } from './files';
 import type { IncomingFiles } from './incoming-files';
 import type { PdfConverter } from './pdf-converter';
+import type { Printer } from './printer';
 import type { Sharing } from './sharing';
 import type { SkiaApi } from './skia';
 import type { System } from './system';
@@ -20,6 +21,7 @@ export interface Ports {
   incomingFiles: IncomingFiles;
   pdfConverter: PdfConverter;
   photoConverter: PhotoConverter;
+  printer: Printer;
   sharing: Sharing;
   skia: SkiaApi;
   system: System;

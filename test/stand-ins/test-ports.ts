@@ -46,6 +46,7 @@ export async function createTestPorts(
     incomingFiles: { subscribe: () => () => {} },
     pdfConverter: createFakePdfConverter(files, skia),
     photoConverter: { convertToJpeg: () => rejectCall('photoConverter.convertToJpeg') },
+    printer: { printToPdf: () => rejectCall('printer.printToPdf') },
     sharing: { retentionMs: 0, shareFile: async () => {} },
     skia,
     system: createTestSystem(),

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CaptureScreen } from './screens/capture/capture-screen';
 import { CategoriesScreen } from './screens/categories/categories-screen';
 import { ExportScreen } from './screens/export/export-screen';
+import { BatchScreen } from './screens/imports/batch-screen';
+import { ImportScreen } from './screens/imports/import-screen';
 import { IncomingFilesListener } from './screens/imports/incoming-files-listener';
 import { ListScreen } from './screens/list/list-screen';
 import { ScreenErrorBoundary } from './screens/recovery/screen-error-boundary';
@@ -32,6 +34,12 @@ export function Navigator({ linking }: { linking?: LinkingOptions<RouteParams> }
       >
         <Stack.Screen name="List" component={ListScreen} options={{ title: 'Receipts' }} />
         <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen
+          name="Batch"
+          component={BatchScreen}
+          options={{ title: 'Several receipts' }}
+        />
+        <Stack.Screen name="Import" component={ImportScreen} options={{ title: 'Add a file' }} />
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />

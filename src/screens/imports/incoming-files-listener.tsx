@@ -1,32 +1,48 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { getUserMessage } from '../../model/errors';
 import type { PickedFile } from '../../ports/files';
 import { showToast } from '../../ui/toast';
-import { addPage } from '../../workflows/pages/add-page';
-import { readReceipt } from '../../workflows/read-receipt';
 import { useInvalidateQueries } from '../shared/queries';
-import type { RouteParams } from '../shared/routes';
 import { useServices } from '../shared/services';
+import { useImportQueue, useImportQueueState } from '../shared/use-import-queue';
 
-/** Turns each file that another app hands over into a draft, and opens it in Review. */
-export function IncomingFilesListener() {
-  const services = useServices();
-  const navigation = useNavigation<NavigationProp<RouteParams>>();
+/** Starts the queue, and reloads the screens whenever it has changed receipts. */
+function useRunningImportQueue() {
+  const queue = useImportQueue();
+  const { revision } = useImportQueueState();
   const invalidateQueries = useInvalidateQueries();
-  const { mutate: importFiles } = useMutation({
-    mutationFn: async (files: PickedFile[]) => {
-      showToast('Reading the receipt…');
-      for (const file of files) {
-        const { receiptId } = await addPage(services, null, file);
-        await readReceipt(services, receiptId);
-        await invalidateQueries('receipts');
-        navigation.navigate('Review', { receiptId });
+  useEffect(() => {
+    void queue.start();
+    return () => void queue.stop();
+  }, [queue]);
+  useEffect(() => {
+    if (revision > 0) void invalidateQueries('receipts');
+  }, [revision, invalidateQueries]);
+  return queue;
+}
+
+/** Runs the import queue, and feeds it the files that other apps hand over. */
+export function IncomingFilesListener() {
+  const { incomingFiles } = useServices();
+  const queue = useRunningImportQueue();
+  const navigation = useNavigation();
+
+  const importFiles = useEffectEvent(async (files: PickedFile[]) => {
+    const [firstFile] = files;
+    try {
+      if (files.length > 1) {
+        showToast(`Adding ${files.length} files to your receipts`);
+        await queue.addFiles(files);
+      } else if (firstFile) {
+        const receiptId = await queue.saveFile(firstFile);
+        // A push keeps the current screen, and any form on it, mounted beneath.
+        navigation.dispatch(StackActions.push('Import', { receiptId, fileName: firstFile.name }));
       }
-    },
-    onError: (error) => showToast(getUserMessage(error, "Couldn't add this file."), 'error'),
+    } catch (error) {
+      showToast(getUserMessage(error, "Couldn't add this file."), 'error');
+    }
   });
-  useEffect(() => services.incomingFiles.subscribe(importFiles), [services, importFiles]);
+  useEffect(() => incomingFiles.subscribe((files) => void importFiles(files)), [incomingFiles]);
   return null;
 }

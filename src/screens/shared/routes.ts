@@ -8,6 +8,9 @@ export type RouteParams = {
   /** `filter` replaces the list's current filter. */
   List: { filter: ReceiptFilter } | undefined;
   Capture: undefined;
+  Batch: undefined;
+  /** Reads the pending file of the draft `receiptId`. */
+  Import: { receiptId: string; fileName: string };
   Adjust: { receiptId: string; imageId: string };
   /** Without `receiptId`, the form adds a receipt that has no photo. */
   Review: { receiptId?: string };

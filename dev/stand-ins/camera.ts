@@ -1,8 +1,9 @@
 import { PermissionDeniedError, UserFacingError } from '../../src/model/errors';
 import type { Camera } from '../../src/ports/camera';
+import type { PickedFile } from '../../src/ports/files';
 import { showToast } from '../../src/ui/toast';
 import { createElement } from '../page/create-element';
-import { createPickedFile, documentPicker } from './document-picker';
+import { documentPicker } from './document-picker';
 
 async function openWebcam(): Promise<MediaStream> {
   try {
@@ -18,39 +19,56 @@ async function openWebcam(): Promise<MediaStream> {
 }
 
 /** Resolves to false when the user presses anywhere else or goes back, which cancels the camera. */
-function waitForShutter(viewfinder: HTMLElement, shutter: HTMLElement): Promise<boolean> {
-  const controller = new AbortController();
-  const options = { signal: controller.signal, capture: true };
+function waitForShutter(viewfinder: HTMLElement, shutter: HTMLElement, signal: AbortSignal) {
+  const options = { signal, capture: true };
   return new Promise<boolean>((resolve) => {
     function cancelIfOutside(event: Event) {
       if (!event.composedPath().includes(viewfinder)) resolve(false);
     }
     shutter.addEventListener('click', () => resolve(true), options);
     window.addEventListener('pointerdown', cancelIfOutside, options);
+    window.addEventListener('keydown', cancelIfOutside, options);
     window.addEventListener('popstate', () => resolve(false), options);
-  }).finally(() => controller.abort());
+  });
 }
 
-async function captureFrame(video: HTMLVideoElement): Promise<File> {
-  const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+/** Synchronous, so that the app has the photo before the user can press anything else. */
+function captureFrame(video: HTMLVideoElement): PickedFile {
+  const canvas = createElement('canvas', { width: video.videoWidth, height: video.videoHeight });
   canvas.getContext('2d')?.drawImage(video, 0, 0);
-  return new File([await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 })], 'Photo');
+  const uri = canvas.toDataURL('image/jpeg', 0.95);
+  return { uri, name: 'Photo', byteCount: null, release: async () => {} };
+}
+
+/** Shows the webcam until `signal` aborts, which may happen while the browser asks for permission. */
+async function showWebcam(viewfinder: HTMLElement, video: HTMLVideoElement, signal: AbortSignal) {
+  const stream = await openWebcam();
+  function closeWebcam() {
+    viewfinder.remove();
+    for (const track of stream.getTracks()) track.stop();
+  }
+  video.srcObject = stream;
+  await video.play();
+  if (signal.aborted) return closeWebcam();
+  signal.addEventListener('abort', closeWebcam);
+  // Above the app's sheets, from which the camera can be opened.
+  viewfinder.style.zIndex = '10000';
+  document.body.append(viewfinder);
+  viewfinder.querySelector('button')?.focus();
 }
 
 export const camera: Camera = {
   async takePhoto() {
-    const stream = await openWebcam();
-    const video = createElement('video', { srcObject: stream, muted: true, playsInline: true });
+    const video = createElement('video', { muted: true, playsInline: true });
     const shutter = createElement('button', { textContent: 'Shutter' });
     const viewfinder = createElement('div', { className: 'viewfinder' }, [video, shutter]);
+    const controller = new AbortController();
     try {
-      await video.play();
-      document.body.append(viewfinder);
-      const isShot = await waitForShutter(viewfinder, shutter);
-      return isShot ? createPickedFile(await captureFrame(video)) : null;
+      const shutterResult = waitForShutter(viewfinder, shutter, controller.signal);
+      await Promise.race([showWebcam(viewfinder, video, controller.signal), shutterResult]);
+      return (await shutterResult) ? captureFrame(video) : null;
     } finally {
-      viewfinder.remove();
-      for (const track of stream.getTracks()) track.stop();
+      controller.abort();
     }
   },
   pickPhotos(maxCount) {

@@ -66,3 +66,9 @@ export function rotatePoint(point: Point, size: Size, quarterTurns: number): Poi
   const turnedPoint = { x: size.height - point.y, y: point.x };
   return rotatePoint(turnedPoint, rotateSize(size, 1), quarterTurns - 1);
 }
+
+/** Reorders `corners` so that straightening them also turns the result clockwise. */
+export function rotateCorners(corners: Quad, quarterTurns: number): Quad {
+  if (quarterTurns === 0) return corners;
+  return rotateCorners([corners[3], corners[0], corners[1], corners[2]], quarterTurns - 1);
+}

@@ -50,6 +50,7 @@ export async function detachOriginals(db: Db, receiptId: string): Promise<string
     .updateTable('receiptImages')
     .set({ originalPath: null, crop: null })
     .where('receiptId', '=', receiptId)
+    .where('originalPath', 'is not', null)
     .execute();
   return images.flatMap((image) => image.originalPath ?? []);
 }

@@ -52,3 +52,8 @@ export async function clearReading(db: Db, receiptId: string): Promise<void> {
     .where('receiptId', '=', receiptId)
     .execute();
 }
+
+/** Stops later readings from filling the receipt's fields, as a save by the user does. */
+export async function freezeReceiptFields(db: Db, receiptId: string): Promise<void> {
+  await db.updateTable('receipts').set({ isEdited: 1 }).where('id', '=', receiptId).execute();
+}

@@ -4,7 +4,8 @@ import { renderRotatedPage, type EncodedImage } from '../scan/image/render-page'
 import type { UprightText } from '../scan/orientation/find-upright-text';
 import { rotatePageText } from '../scan/orientation/rotate-page-text';
 import { listReceiptImages } from '../storage/receipt-images';
-import { getPageText, replacePageText } from '../storage/scans';
+import { getUneditedDraft } from '../storage/receipts';
+import { freezeReceiptFields, getPageText, replacePageText } from '../storage/scans';
 import { discardFiles } from '../storage/stored-files';
 import { runInTransaction } from '../storage/transaction';
 import { getOcrCopyPath, writePageFiles } from './pages/page-files';
@@ -80,9 +81,15 @@ export function readReceipt(services: Services, receiptId: string): Promise<void
   });
 }
 
-/** Recognises every page again. */
+/** Reads a draft whose reading was cut short by a crash, unless the user has saved it since. */
+export async function resumeReading(services: Services, receiptId: string): Promise<void> {
+  if (await getUneditedDraft(services.db, receiptId)) await readReceipt(services, receiptId);
+}
+
+/** Recognises every page again, which updates the receipt's reading but none of its fields. */
 export function rereadReceipt(services: Services, receiptId: string): Promise<void> {
   return getPageLocks(services).runReading(async () => {
+    await freezeReceiptFields(services.db, receiptId);
     for (const page of await listReceiptImages(services.db, receiptId)) {
       await readPage(services, page);
     }

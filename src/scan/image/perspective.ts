@@ -1,11 +1,5 @@
 import { getDistance, type Quad, type Size } from '../../model/geometry';
 
-/** Reorders `corners` so that straightening them also turns the result clockwise. */
-export function rotateCorners(corners: Quad, quarterTurns: number): Quad {
-  if (quarterTurns === 0) return corners;
-  return rotateCorners([corners[3], corners[0], corners[1], corners[2]], quarterTurns - 1);
-}
-
 /** Takes the longer of each two opposite edges, so that straightening loses no detail. */
 export function getStraightenedSize([topLeft, topRight, bottomRight, bottomLeft]: Quad): Size {
   return {

@@ -1,13 +1,14 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { limitLongSide, mapQuad, scalePoint, type Size } from '../../model/geometry';
+import { limitLongSide, mapQuad, rotateCorners, scalePoint, type Size } from '../../model/geometry';
 import { STORED_MAX_SIDE, WHOLE_PHOTO_CORNERS, type PageCrop } from '../../model/receipt-image';
 import type { SkiaApi } from '../../ports/skia';
 import { addCropMargin } from '../crop/crop-margin';
 import { detectReceiptCorners } from '../crop/detect-corners';
-import { createStraighteningMatrix, getStraightenedSize, rotateCorners } from './perspective';
+import { createStraighteningMatrix, getStraightenedSize } from './perspective';
 import { consumeImage, decodePhoto, drawImage, getImageSize } from './skia-images';
 
 export const OCR_MAX_SIDE = 4000;
+const PREVIEW_MAX_SIDE = 1600;
 const STORED_JPEG_QUALITY = 80;
 const OCR_JPEG_QUALITY = 92;
 /** Three times the size that the list shows. */
@@ -108,4 +109,12 @@ export function rotateOcrCopy(
     straightenPhoto(skia, image, { corners: WHOLE_PHOTO_CORNERS, quarterTurns }),
   );
   return consumeImage(rotatedImage, (image) => encodeImage(skia, image, OCR_JPEG_QUALITY));
+}
+
+/** The whole photo, upright and small enough to display. */
+export function renderPreview(skia: SkiaApi, photoBytes: Uint8Array): EncodedImage {
+  const preview = consumeImage(decodePhoto(skia, photoBytes), (photo) =>
+    scaleImage(skia, photo, limitLongSide(getImageSize(photo), PREVIEW_MAX_SIDE)),
+  );
+  return consumeImage(preview, (image) => encodeImage(skia, image, STORED_JPEG_QUALITY));
 }

@@ -14,7 +14,7 @@ import {
   writePageFiles,
 } from './page-files';
 import { getPageLocks } from './page-locks';
-import { appendPage } from './page-rows';
+import { appendPage, assertBelowPageLimit } from './page-rows';
 import { refreshScan } from './refresh-scan';
 
 async function convertCapturedPhoto(services: Services, receiptId: string, originalPath: string) {
@@ -39,6 +39,7 @@ async function addStoredPhoto(
   const targetId = await discardFilesOnFailure(files, [filePath], () =>
     runInTransaction(db, async (transaction) => {
       const id = receiptId ?? (await insertEmptyDraft(transaction, system));
+      await assertBelowPageLimit(transaction, id);
       await insertCapturedPhoto(transaction, { receiptId: id, filePath, fileName });
       return id;
     }),

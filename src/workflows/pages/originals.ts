@@ -1,9 +1,13 @@
 import { DIRECTORIES } from '../../model/directories';
+import type { Size } from '../../model/geometry';
 import type { PickedFile } from '../../ports/files';
 import { assertPhotoByteCount, inspectPhoto } from '../../scan/image/inspect-photo';
-import { OCR_MAX_SIDE } from '../../scan/image/render-page';
+import { OCR_MAX_SIDE, renderPreview } from '../../scan/image/render-page';
+import { detachOriginals } from '../../storage/receipt-images';
+import { getReceipt } from '../../storage/receipts';
 import { discardFiles } from '../../storage/stored-files';
 import type { Services } from '../services';
+import { getPageLocks } from './page-locks';
 
 /** Copies `file` into the app's directory and returns its path. Releases `file` in any case. */
 export async function storeOriginal(
@@ -37,4 +41,25 @@ export async function loadOriginal(
       ? sourceBytes
       : await photoConverter.convertToJpeg(files.getUri(originalPath), OCR_MAX_SIDE);
   return { sourceBytes, photoBytes };
+}
+
+/** Writes the uncropped photo as an upright JPEG at `previewPath`, and returns its size. */
+export async function writeOriginalPreview(
+  services: Services,
+  originalPath: string,
+  previewPath: string,
+): Promise<Size> {
+  const { photoBytes } = await loadOriginal(services, originalPath);
+  const { jpeg, width, height } = renderPreview(services.skia, photoBytes);
+  await services.files.writeBytes(previewPath, jpeg);
+  return { width, height };
+}
+
+/** A photo added to a reviewed receipt keeps its original only until the user has seen the crop. */
+export function discardReviewedOriginals(services: Services, receiptId: string): Promise<void> {
+  const { db, files } = services;
+  return getPageLocks(services).runEdit(async () => {
+    if ((await getReceipt(db, receiptId))?.status !== 'reviewed') return;
+    await discardFiles(files, await detachOriginals(db, receiptId));
+  });
 }

@@ -36,6 +36,13 @@ export async function getPage(db: Db, pageKey: PageKey): Promise<ReceiptImage> {
   return page;
 }
 
+export async function assertBelowPageLimit(db: Db, receiptId: string): Promise<void> {
+  const pageCount = (await listReceiptImages(db, receiptId)).length;
+  if (pageCount >= MAX_PAGE_COUNT) {
+    throw new UserFacingError(`A receipt can have up to ${MAX_PAGE_COUNT} pages.`);
+  }
+}
+
 async function insertPage(db: Db, system: System, page: ReceiptImage, pageText: PageText | null) {
   await insertReceiptImage(db, page);
   if (pageText) await replacePageText(db, page.id, pageText);
@@ -49,10 +56,8 @@ export async function appendPage(
   receiptId: string,
   { pageFiles, pageText }: PreparedPage,
 ): Promise<ReceiptImage> {
+  await assertBelowPageLimit(transaction, receiptId);
   const pageIndex = (await listReceiptImages(transaction, receiptId)).length;
-  if (pageIndex >= MAX_PAGE_COUNT) {
-    throw new UserFacingError(`A receipt can have up to ${MAX_PAGE_COUNT} pages.`);
-  }
   const page = { ...pageFiles, id: system.createId(), receiptId, pageIndex };
   await insertPage(transaction, system, page, pageText);
   return page;

@@ -1,0 +1,75 @@
+import { formatDay, type DateFormat, type Day } from './day';
+import { formatDecimal } from './money';
+import { acceptValue, rejectInput, type ParseResult } from './parse-result';
+import type { Reading } from './reading';
+import type { OcrFieldName, Receipt } from './receipt';
+import { createFormValues, validateReceiptForm, type ReceiptFormValues } from './receipt-form';
+
+const OFFERED_FIELD_NAMES = ['store', 'date', 'currency', 'total', 'tax'] as const;
+
+export type OfferedFieldName = (typeof OFFERED_FIELD_NAMES)[number];
+
+/** A value of a new reading that differs from the receipt's. Values are text, as in Review. */
+export interface RescanOffer {
+  fieldName: OfferedFieldName;
+  currentValue: string;
+  scannedValue: string;
+  /** The receipt with the scanned value, or why it would be invalid. */
+  result: ParseResult<Receipt>;
+}
+
+interface OfferContext {
+  dateFormat: DateFormat;
+  today: Day;
+}
+
+function formatScannedValues(reading: Reading, dateFormat: DateFormat) {
+  const { store, date, currency, total, tax, amountCurrency } = reading;
+  return {
+    store: store?.value,
+    date: date && formatDay(date.value, dateFormat),
+    currency: currency?.value,
+    total: total && formatDecimal(total.value, amountCurrency),
+    tax: tax && formatDecimal(tax.value, amountCurrency),
+  };
+}
+
+function applyFormValues(
+  receipt: Receipt,
+  values: ReceiptFormValues,
+  context: OfferContext,
+): ParseResult<Receipt> {
+  const validation = validateReceiptForm(values, { ...context, status: receipt.status });
+  if (!validation.isValid) return rejectInput(Object.values(validation.errors).join('. '));
+  return acceptValue({ ...receipt, ...validation.fields });
+}
+
+function markAsScanned(receipt: Receipt, reading: Reading, fieldName: OcrFieldName): Receipt {
+  const ocrFields = { ...receipt.ocrFields, [fieldName]: reading[fieldName]?.confidence };
+  return { ...receipt, ocrFields };
+}
+
+/**
+ * Lists the valid offers first, since accepting one can make another valid: a lower total may fit
+ * only after the lower tax. A field that was not read is never offered as empty.
+ */
+export function listRescanOffers(
+  receipt: Receipt,
+  reading: Reading,
+  context: OfferContext,
+): RescanOffer[] {
+  const currentValues = createFormValues(receipt, context.dateFormat);
+  const scannedValues = formatScannedValues(reading, context.dateFormat);
+  const offers = OFFERED_FIELD_NAMES.flatMap((fieldName) => {
+    const currentValue = currentValues[fieldName];
+    const scannedValue = scannedValues[fieldName];
+    if (!scannedValue || scannedValue === currentValue) return [];
+    const values = { ...currentValues, [fieldName]: scannedValue };
+    const result = applyFormValues(markAsScanned(receipt, reading, fieldName), values, context);
+    return [{ fieldName, currentValue, scannedValue, result }];
+  });
+  return [
+    ...offers.filter(({ result }) => result.isValid),
+    ...offers.filter(({ result }) => !result.isValid),
+  ];
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Attachment } from '../../model/attachment';
+import type { Receipt } from '../../model/receipt';
+import { MAX_PAGE_COUNT, type ReceiptImage } from '../../model/receipt-image';
+import type { PickedFile } from '../../ports/files';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Spinner } from '../../ui/spinner';
+import { SPACING } from '../../ui/theme';
+import { removePage } from '../../workflows/pages/edit-page';
+import { EditablePages } from '../shared/page-editing/editable-pages';
+import { PhotoSourceSheet } from '../shared/page-editing/photo-source-sheet';
+import { usePageEditor } from '../shared/page-editing/use-page-editor';
+import { useServices } from '../shared/services';
+import { freezeReceiptFields } from '../../storage/scans';
+import { RescanButton } from './rescan-button';
+
+interface ReceiptPagesProps {
+  receipt: Receipt;
+  attachment: Attachment | null;
+}
+
+/** A stored receipt's pages, with everything that can be done to them. */
+export function ReceiptPages({ receipt }: ReceiptPagesProps) {
+  const services = useServices();
+  const editor = usePageEditor(receipt.id);
+  const { pages, visiblePage } = editor;
+  const [openSheet, setOpenSheet] = useState<'add' | 'replace' | null>(null);
+  const addLabel = pages.length === 0 ? 'Add photo' : 'Add page';
+
+  function replacePhoto(page: ReceiptImage, photos: PickedFile[]) {
+    editor.enqueueChange(() => freezeReceiptFields(services.db, receipt.id));
+    editor.replacePhoto(page, photos);
+  }
+
+  return (
+    <>
+      {editor.errorMessage !== null && <Banner tone="error" message={editor.errorMessage} />}
+      {!visiblePage && editor.isBusy && <Spinner label="Preparing the page…" />}
+      {visiblePage && (
+        <EditablePages
+          editor={editor}
+          page={visiblePage}
+          pagerStyle={styles.pager}
+          replaceLabel="Replace photo"
+          onReplace={() => setOpenSheet('replace')}
+          onRemove={() => editor.enqueueChange(() => removePage(services, visiblePage))}
+        />
+      )}
+      <View style={styles.buttons}>
+        {pages.length < MAX_PAGE_COUNT && (
+          <Button
+            label={addLabel}
+            icon="camera-plus-outline"
+            variant="outlined"
+            onPress={() => setOpenSheet('add')}
+          />
+        )}
+        {pages.length > 0 && <RescanButton receipt={receipt} />}
+      </View>
+      {openSheet === 'add' && (
+        <PhotoSourceSheet
+          title={addLabel}
+          maxCount={MAX_PAGE_COUNT - pages.length}
+          onPhotos={editor.addPhotos}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'replace' && visiblePage && (
+        <PhotoSourceSheet
+          title={`Replace page ${visiblePage.pageIndex + 1}`}
+          maxCount={1}
+          onPhotos={(photos) => replacePhoto(visiblePage, photos)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { height: 340 },
+  buttons: { gap: SPACING.sm },
+});

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { getLocalDay } from '../../model/day';
+import { isUnreadable, type Reading } from '../../model/reading';
+import type { Receipt } from '../../model/receipt';
+import { listRescanOffers, type OfferedFieldName } from '../../model/rescan-offers';
+import { getReading } from '../../storage/scans';
+import { Button } from '../../ui/button';
+import { showToast } from '../../ui/toast';
+import { rereadReceipt } from '../../workflows/read-receipt';
+import { useInvalidateQueries, useSettings } from '../shared/queries';
+import { useServices } from '../shared/services';
+import { useAction } from '../shared/use-action';
+import { RescanOfferSheet } from './rescan-offer-sheet';
+
+/** Reads the pages again, and then offers each changed value in turn. */
+export function RescanButton({ receipt }: { receipt: Receipt }) {
+  const services = useServices();
+  const invalidateQueries = useInvalidateQueries();
+  const { dateFormat } = useSettings();
+  const [newReading, setNewReading] = useState<Reading | null>(null);
+  const [answeredFieldNames, setAnsweredFieldNames] = useState<OfferedFieldName[]>([]);
+
+  function listOffers(reading: Reading) {
+    const today = getLocalDay(services.system.getNow());
+    return listRescanOffers(receipt, reading, { dateFormat, today });
+  }
+
+  const rescan = useAction(async () => {
+    await rereadReceipt(services, receipt.id);
+    await invalidateQueries('receipts');
+    const reading = await getReading(services.db, receipt.id);
+    if (!reading || isUnreadable(reading)) {
+      showToast("Couldn't read this receipt", 'error');
+    } else if (listOffers(reading).length === 0) {
+      showToast('No new values found');
+    } else {
+      setAnsweredFieldNames([]);
+      setNewReading(reading);
+    }
+  }, "Couldn't read this receipt");
+
+  const offers = newReading ? listOffers(newReading) : [];
+  const openOffers = offers.filter(({ fieldName }) => !answeredFieldNames.includes(fieldName));
+  const [offer] = openOffers;
+
+  function markAnswered(fieldName: OfferedFieldName) {
+    setAnsweredFieldNames([...answeredFieldNames, fieldName]);
+    if (openOffers.length === 1) setNewReading(null);
+  }
+
+  return (
+    <>
+      <Button
+        label="Rescan text"
+        icon="text-recognition"
+        variant="outlined"
+        isBusy={rescan.isPending}
+        onPress={() => rescan.run()}
+      />
+      {offer && (
+        <RescanOfferSheet
+          offer={offer}
+          remainingCount={openOffers.length - 1}
+          onAnswered={() => markAnswered(offer.fieldName)}
+          onClose={() => setNewReading(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -3,6 +3,7 @@ import { DamagedDatabaseError } from '../model/database-errors';
 import { DIRECTORIES } from '../model/directories';
 import type { Files } from '../ports/files';
 import type { Db } from './schema';
+import { createValueList } from './value-list';
 
 /** The directories whose files belong to rows. */
 export const RECEIPT_DIRECTORIES = [
@@ -23,10 +24,13 @@ const PATH_COLUMN_REFERENCES = Object.entries(PATH_COLUMNS).flatMap(([tableName,
   columnNames.map((columnName) => ({ table: sql.table(tableName), column: sql.ref(columnName) })),
 );
 
-export async function listReferencedPaths(db: Db, receiptId: string): Promise<string[]> {
+export async function listReferencedPaths(
+  db: Db,
+  receiptIds: readonly string[],
+): Promise<string[]> {
   const selections = PATH_COLUMN_REFERENCES.map(
     ({ table, column }) =>
-      sql`SELECT ${column} AS path FROM ${table} WHERE receiptId = ${receiptId}`,
+      sql`SELECT ${column} AS path FROM ${table} WHERE receiptId IN ${createValueList(receiptIds)}`,
   );
   const query = sql<{ path: string | null }>`${sql.join(selections, sql` UNION ALL `)}`;
   const { rows } = await query.execute(db);
@@ -39,7 +43,7 @@ export async function filterUnreferencedPaths(db: Db, paths: readonly string[]):
     ({ table, column }) => sql`NOT EXISTS (SELECT 1 FROM ${table} WHERE ${column} = paths.value)`,
   );
   const { rows } = await sql<{ value: string }>`
-    SELECT value FROM json_each(${JSON.stringify(paths)}) AS paths
+    SELECT value FROM ${createValueList(paths)} AS paths
     WHERE ${sql.join(conditions, sql` AND `)}`.execute(db);
   return rows.map((row) => row.value);
 }

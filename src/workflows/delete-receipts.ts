@@ -11,7 +11,7 @@ export async function deleteReceipts(
   const paths: string[] = [];
   await runInTransaction(db, async (transaction) => {
     for (const receiptId of receiptIds) {
-      paths.push(...(await listReferencedPaths(transaction, receiptId)));
+      paths.push(...(await listReferencedPaths(transaction, [receiptId])));
     }
     await deleteReceiptRows(transaction, receiptIds);
   });

@@ -11,6 +11,7 @@ import { showToast } from '../../ui/toast';
 import { deleteReceipts } from '../../workflows/delete-receipts';
 import { removePage } from '../../workflows/pages/edit-page';
 import { readReceipt } from '../../workflows/read-receipt';
+import { ImportButtons } from '../shared/import-buttons';
 import { EditablePages } from '../shared/page-editing/editable-pages';
 import { PickerFailureBanner } from '../shared/page-editing/picker-failure-banner';
 import { usePageEditor } from '../shared/page-editing/use-page-editor';
@@ -103,6 +104,7 @@ export function CaptureScreen({ navigation }: ScreenProps<'Capture'>) {
           isDisabled={isFull}
           onPress={() => picker.choosePhotos(MAX_PAGE_COUNT - pages.length, editor.addPhotos)}
         />
+        {isEmpty && <ImportButtons />}
         {isEmpty && (
           <Button
             label="Add without photo"

@@ -8,7 +8,9 @@ import { ImportScreen } from './screens/imports/import-screen';
 import { IncomingFilesListener } from './screens/imports/incoming-files-listener';
 import { ListScreen } from './screens/list/list-screen';
 import { ScreenErrorBoundary } from './screens/recovery/screen-error-boundary';
+import { RestoreScreen } from './screens/restore/restore-screen';
 import { ReviewScreen } from './screens/review/review-screen';
+import { SettingsScreen } from './screens/settings/settings-screen';
 import { useCategories, useSettings } from './screens/shared/queries';
 import type { RouteParams } from './screens/shared/routes';
 import { useAppTheme } from './ui/theme';
@@ -43,6 +45,8 @@ export function Navigator({ linking }: { linking?: LinkingOptions<RouteParams> }
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
       <IncomingFilesListener />
     </NavigationContainer>

@@ -1,7 +1,9 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AdjustScreen } from './screens/adjust/adjust-screen';
 import { CaptureScreen } from './screens/capture/capture-screen';
 import { CategoriesScreen } from './screens/categories/categories-screen';
+import { DetailScreen } from './screens/detail/detail-screen';
 import { ExportScreen } from './screens/export/export-screen';
 import { BatchScreen } from './screens/imports/batch-screen';
 import { ImportScreen } from './screens/imports/import-screen';
@@ -36,6 +38,9 @@ export function Navigator({ linking }: { linking?: LinkingOptions<RouteParams> }
       >
         <Stack.Screen name="List" component={ListScreen} options={{ title: 'Receipts' }} />
         <Stack.Screen name="Capture" component={CaptureScreen} />
+        {/* A drag of a left corner must not start the back swipe. */}
+        <Stack.Screen name="Adjust" component={AdjustScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Detail" component={DetailScreen} options={{ title: 'Receipt' }} />
         <Stack.Screen
           name="Batch"
           component={BatchScreen}

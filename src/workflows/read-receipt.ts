@@ -1,3 +1,4 @@
+import type { Reading } from '../model/reading';
 import { rotateCrop, type ReceiptImage } from '../model/receipt-image';
 import type { PageText } from '../model/recognized-text';
 import { renderRotatedPage, type EncodedImage } from '../scan/image/render-page';
@@ -5,7 +6,7 @@ import type { UprightText } from '../scan/orientation/find-upright-text';
 import { rotatePageText } from '../scan/orientation/rotate-page-text';
 import { listReceiptImages } from '../storage/receipt-images';
 import { getUneditedDraft } from '../storage/receipts';
-import { freezeReceiptFields, getPageText, replacePageText } from '../storage/scans';
+import { freezeReceiptFields, getPageText, getReading, replacePageText } from '../storage/scans';
 import { discardFiles } from '../storage/stored-files';
 import { runInTransaction } from '../storage/transaction';
 import { getOcrCopyPath, writePageFiles } from './pages/page-files';
@@ -17,7 +18,9 @@ import type { Services } from './services';
 
 async function storePageText(services: Services, page: ReceiptImage, pageText: PageText) {
   await runInTransaction(services.db, async (transaction) => {
-    await replacePageText(transaction, page.id, pageText);
+    // An engine failure gives no lines, and must not erase text that was read before.
+    const previousText = pageText.lines.length === 0 && (await getPageText(transaction, page.id));
+    if (!previousText) await replacePageText(transaction, page.id, pageText);
     await refreshScan(transaction, services.system, page.receiptId);
   });
   await discardFiles(services.files, [getOcrCopyPath(page.filePath)]);
@@ -86,12 +89,21 @@ export async function resumeReading(services: Services, receiptId: string): Prom
   if (await getUneditedDraft(services.db, receiptId)) await readReceipt(services, receiptId);
 }
 
-/** Recognises every page again, which updates the receipt's reading but none of its fields. */
+/** Recognises every page again. */
 export function rereadReceipt(services: Services, receiptId: string): Promise<void> {
   return getPageLocks(services).runReading(async () => {
-    await freezeReceiptFields(services.db, receiptId);
     for (const page of await listReceiptImages(services.db, receiptId)) {
       await readPage(services, page);
     }
   });
+}
+
+/** Reads a receipt again and returns the new reading. Changes none of the receipt's fields. */
+export async function rescanReceipt(
+  services: Services,
+  receiptId: string,
+): Promise<Reading | null> {
+  await freezeReceiptFields(services.db, receiptId);
+  await rereadReceipt(services, receiptId);
+  return getReading(services.db, receiptId);
 }

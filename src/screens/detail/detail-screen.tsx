@@ -11,7 +11,6 @@ import { getReceiptQuery, useInvalidateQueries } from '../shared/queries';
 import type { ScreenProps } from '../shared/routes';
 import { useServices } from '../shared/services';
 import { useAction } from '../shared/use-action';
-import { useInterruptedReading } from '../shared/use-interrupted-reading';
 import { PendingImportBanner } from './pending-import-banner';
 import { ReceiptPages } from './receipt-pages';
 import { ReceiptSlip } from './receipt-slip';
@@ -23,7 +22,6 @@ export function DetailScreen({ navigation, route }: ScreenProps<'Detail'>) {
   const isFocused = useIsFocused();
   const { data } = useQuery(getReceiptQuery(services.db, receiptId));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  useInterruptedReading(receiptId);
 
   const deleteReceipt = useAction(async () => {
     setIsConfirmingDeletion(false);

@@ -1,19 +1,22 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../model/attachment';
+import { formatCount } from '../../model/format-count';
 import type { Receipt } from '../../model/receipt';
 import { MAX_PAGE_COUNT, type ReceiptImage } from '../../model/receipt-image';
 import type { PickedFile } from '../../ports/files';
+import { freezeReceiptFields } from '../../storage/scans';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Spinner } from '../../ui/spinner';
 import { SPACING } from '../../ui/theme';
+import { openAttachment } from '../../workflows/imports/open-attachment';
 import { removePage } from '../../workflows/pages/edit-page';
 import { EditablePages } from '../shared/page-editing/editable-pages';
 import { PhotoSourceSheet } from '../shared/page-editing/photo-source-sheet';
 import { usePageEditor } from '../shared/page-editing/use-page-editor';
 import { useServices } from '../shared/services';
-import { freezeReceiptFields } from '../../storage/scans';
+import { useAction } from '../shared/use-action';
 import { RescanButton } from './rescan-button';
 
 interface ReceiptPagesProps {
@@ -22,12 +25,16 @@ interface ReceiptPagesProps {
 }
 
 /** A stored receipt's pages, with everything that can be done to them. */
-export function ReceiptPages({ receipt }: ReceiptPagesProps) {
+export function ReceiptPages({ receipt, attachment }: ReceiptPagesProps) {
   const services = useServices();
   const editor = usePageEditor(receipt.id);
   const { pages, visiblePage } = editor;
   const [openSheet, setOpenSheet] = useState<'add' | 'replace' | null>(null);
   const addLabel = pages.length === 0 ? 'Add photo' : 'Add page';
+  const openPdf = useAction(
+    (pdf: Attachment) => openAttachment(services, receipt, pdf),
+    "Couldn't open the PDF",
+  );
 
   function replacePhoto(page: ReceiptImage, photos: PickedFile[]) {
     editor.enqueueChange(() => freezeReceiptFields(services.db, receipt.id));
@@ -48,7 +55,22 @@ export function ReceiptPages({ receipt }: ReceiptPagesProps) {
           onRemove={() => editor.enqueueChange(() => removePage(services, visiblePage))}
         />
       )}
+      {attachment && attachment.pageCount > pages.length && (
+        <Banner
+          tone="info"
+          message={`Showing ${pages.length} of ${formatCount(attachment.pageCount, 'page')}. The original PDF is kept whole.`}
+        />
+      )}
       <View style={styles.buttons}>
+        {attachment && (
+          <Button
+            label="Open PDF"
+            icon="file-document-outline"
+            variant="outlined"
+            isBusy={openPdf.isPending}
+            onPress={() => openPdf.run(attachment)}
+          />
+        )}
         {pages.length < MAX_PAGE_COUNT && (
           <Button
             label={addLabel}

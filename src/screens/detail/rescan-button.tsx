@@ -3,10 +3,9 @@ import { getLocalDay } from '../../model/day';
 import { isUnreadable, type Reading } from '../../model/reading';
 import type { Receipt } from '../../model/receipt';
 import { listRescanOffers, type OfferedFieldName } from '../../model/rescan-offers';
-import { getReading } from '../../storage/scans';
 import { Button } from '../../ui/button';
 import { showToast } from '../../ui/toast';
-import { rereadReceipt } from '../../workflows/read-receipt';
+import { rescanReceipt } from '../../workflows/read-receipt';
 import { useInvalidateQueries, useSettings } from '../shared/queries';
 import { useServices } from '../shared/services';
 import { useAction } from '../shared/use-action';
@@ -26,9 +25,8 @@ export function RescanButton({ receipt }: { receipt: Receipt }) {
   }
 
   const rescan = useAction(async () => {
-    await rereadReceipt(services, receipt.id);
+    const reading = await rescanReceipt(services, receipt.id);
     await invalidateQueries('receipts');
-    const reading = await getReading(services.db, receipt.id);
     if (!reading || isUnreadable(reading)) {
       showToast("Couldn't read this receipt", 'error');
     } else if (listOffers(reading).length === 0) {

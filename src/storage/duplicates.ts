@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Receipt } from '../model/receipt';
 import type { ReceiptFilter } from '../model/receipt-filter';
 import { areStoreKeysAlike } from '../model/store-name';
@@ -17,7 +17,10 @@ interface GroupMember extends StoreKeys {
   groupKey: string;
 }
 
-const HASHED_TABLES = ['receiptImages', 'attachments'] as const;
+/** Runs the same query on the two tables that have a `sourceHash`. */
+function unionHashedTables(buildQuery: (table: RawBuilder<unknown>) => RawBuilder<unknown>) {
+  return sql`${buildQuery(sql`receiptImages`)} UNION ALL ${buildQuery(sql`attachments`)}`;
+}
 
 function haveAlikeStores(first: StoreKeys, second: StoreKeys): boolean {
   return [first.storeKey, first.scannedStoreKey].some(
@@ -35,15 +38,15 @@ function selectPossibleOriginals(db: Db, { id, createdAt }: Receipt) {
     .where(sql<boolean>`(status = 'reviewed' OR (createdAt, id) < (${createdAt}, ${id}))`);
 }
 
-async function findWithSameFile(db: Db, receipt: Receipt) {
-  const idQueries = HASHED_TABLES.map(
+function findWithSameFile(db: Db, receipt: Receipt) {
+  const otherIds = unionHashedTables(
     (table) => sql`
-      SELECT other.receiptId FROM ${sql.table(table)} AS own
-      JOIN ${sql.table(table)} AS other USING (sourceHash)
+      SELECT other.receiptId FROM ${table} AS own
+      JOIN ${table} AS other USING (sourceHash)
       WHERE own.receiptId = ${receipt.id}`,
   );
   return selectPossibleOriginals(db, receipt)
-    .where(sql<boolean>`id IN (${sql.join(idQueries, sql` UNION ALL `)})`)
+    .where(sql<boolean>`id IN (${otherIds})`)
     .limit(1)
     .executeTakeFirst();
 }
@@ -79,25 +82,8 @@ export async function markDuplicatesKept(db: Db, receiptIds: [string, string]): 
     .execute();
 }
 
-/** The selected receipts that share their values or a file with another, kept and older first. */
-async function listGroupMembers(
-  db: Db,
-  filter: ReceiptFilter,
-  reason: Duplicate['reason'],
-): Promise<GroupMember[]> {
-  const selection = selectReceipts(db, filter).select('receipts.id');
-  const memberQueries =
-    reason === 'sameValues'
-      ? [selection.select(sql`date || currency || totalMinor`.as('groupKey'))]
-      : HASHED_TABLES.map((table) =>
-          selection
-            .innerJoin(`${table} as file`, 'file.receiptId', 'receipts.id')
-            .select('file.sourceHash as groupKey'),
-        );
-  const members = sql.join(
-    memberQueries.map((query) => sql`SELECT * FROM ${query}`),
-    sql` UNION ALL `,
-  );
+/** `members` selects `id` and `groupKey`. Returns groups of two or more, kept and older first. */
+async function listGroupMembers(db: Db, members: RawBuilder<unknown>): Promise<GroupMember[]> {
   const { rows } = await sql<GroupMember>`
     WITH members AS (${members})
     SELECT DISTINCT id, groupKey, isDuplicateKept, storeKey, scannedStoreKey
@@ -126,8 +112,20 @@ function listRepeatedIds(
 
 /** How many selected receipts repeat another selected one and were not kept. A pair counts as 1. */
 export async function countLikelyDuplicates(db: Db, filter: ReceiptFilter): Promise<number> {
+  const selection = selectReceipts(db, filter).select([
+    'receipts.id',
+    'date',
+    'currency',
+    'totalMinor',
+  ]);
+  const fileMembers = unionHashedTables(
+    (table) => sql`
+      SELECT receiptId AS id, sourceHash AS groupKey
+      FROM ${selection} AS selection JOIN ${table} ON receiptId = selection.id`,
+  );
+  const valueMembers = sql`SELECT id, date || currency || totalMinor AS groupKey FROM ${selection}`;
   return new Set([
-    ...listRepeatedIds(await listGroupMembers(db, filter, 'sameFile'), () => true),
-    ...listRepeatedIds(await listGroupMembers(db, filter, 'sameValues'), haveAlikeStores),
+    ...listRepeatedIds(await listGroupMembers(db, fileMembers), () => true),
+    ...listRepeatedIds(await listGroupMembers(db, valueMembers), haveAlikeStores),
   ]).size;
 }

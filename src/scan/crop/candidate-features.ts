@@ -1,0 +1,100 @@
+import type { Candidate, Segment } from './candidates';
+import type { Evidence } from './evidence';
+import { sumPlane, type Plane } from './grid';
+import type { Measure } from './line-profiles';
+
+const SIDE_MEASURES: Measure[] = [
+  'edge',
+  'lightnessStep',
+  'hueStep',
+  'innerPaper',
+  'outerPaper',
+  'innerInk',
+  'outerInk',
+  'crossedInk',
+];
+const OVERRUN_SAMPLES = 5;
+
+function sumAlong({ profile, startIndex, endIndex }: Segment, measure: Measure): number {
+  const sums = profile.sums[measure];
+  return sums[endIndex]! - sums[startIndex]!;
+}
+
+function averageAlong(side: Segment, measure: Measure): number {
+  return sumAlong(side, measure) / (sumAlong(side, 'visibleLength') || 1);
+}
+
+/** How strongly the edge continues past the side's ends, as it does past a fold or a shadow. */
+function measureOverrun({ profile, startIndex, endIndex }: Segment): number {
+  const getSum = (index: number) =>
+    profile.sums.edge[Math.min(profile.sampleCount, Math.max(0, index))]!;
+  const low = Math.min(startIndex, endIndex) - 1;
+  const high = Math.max(startIndex, endIndex) + 1;
+  const before = getSum(low) - getSum(low - OVERRUN_SAMPLES);
+  const after = getSum(high + OVERRUN_SAMPLES) - getSum(high);
+  return Math.max(before, after) / OVERRUN_SAMPLES;
+}
+
+/** The sum, minimum and maximum, which don't depend on the order of the sides. */
+function summarizeSides(values: number[]): number[] {
+  if (values.length === 0) return [0, 0, 0];
+  return [values.reduce((sum, value) => sum + value), Math.min(...values), Math.max(...values)];
+}
+
+function describeShape(sides: Segment[]): number[] {
+  const getCosine = (first: number, second: number) => {
+    const a = sides[first]!.profile;
+    const b = sides[second % 4]!.profile;
+    return Math.min(1, Math.abs(a.normalX * b.normalX + a.normalY * b.normalY));
+  };
+  const convergenceAngles = [Math.acos(getCosine(0, 2)), Math.acos(getCosine(1, 3))];
+  const hiddenShares = sides.map(
+    (side) => 1 - sumAlong(side, 'visibleLength') / (side.endIndex - side.startIndex),
+  );
+  return [
+    ...summarizeSides(sides.map((_, index) => getCosine(index, index + 1))),
+    Math.min(...convergenceAngles),
+    Math.max(...convergenceAngles),
+    Math.max(...hiddenShares),
+  ];
+}
+
+function describeSides(sides: Segment[]): number[] {
+  const edges = sides.filter(({ profile }) => !profile.isBorder);
+  const borders = sides.filter(({ profile }) => profile.isBorder);
+  return [
+    borders.length,
+    Number(edges.length === 0),
+    ...summarizeSides(borders.map((side) => 1 - averageAlong(side, 'innerPaper'))),
+    ...summarizeSides(edges.map(measureOverrun)),
+    ...SIDE_MEASURES.flatMap((measure) =>
+      summarizeSides(edges.map((side) => averageAlong(side, measure))),
+    ),
+  ];
+}
+
+/** The ranking network's inputs: one plane for each feature, with one value for each candidate. */
+export function extractCandidateFeatures(candidates: Candidate[], evidence: Evidence): Plane[] {
+  const totalPaper = sumPlane(evidence.paper) + 1;
+  const totalPrint = sumPlane(evidence.print) + 0.01;
+  const describeInterior = (sides: Segment[]) => {
+    const sumInterior = (measure: Measure) =>
+      Math.max(
+        0,
+        sides.reduce((sum, side) => sum + sumAlong(side, measure), 0),
+      );
+    const area = sumInterior('enclosedArea') + 1;
+    const paper = sumInterior('enclosedPaper');
+    return [
+      Math.log(area / evidence.paper.length),
+      paper / area,
+      paper / totalPaper,
+      paper / (area + totalPaper - paper),
+      sumInterior('enclosedPrint') / totalPrint,
+    ];
+  };
+  const rows = candidates.map(({ sides }) =>
+    describeInterior(sides).concat(describeShape(sides), describeSides(sides)),
+  );
+  return rows[0]!.map((_, featureIndex) => new Float32Array(rows.map((row) => row[featureIndex]!)));
+}

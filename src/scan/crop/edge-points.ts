@@ -1,0 +1,51 @@
+import type { Evidence } from './evidence';
+import type { WeightedPoint } from './fit-line';
+import { BLOCK_SIDE, blurPlane } from './grid';
+
+export interface EdgePoint extends WeightedPoint {
+  normalX: number;
+  normalY: number;
+}
+
+const MIN_MAGNITUDE = 0.02;
+const HALF_WEIGHT_MAGNITUDE = 0.08;
+const MIN_WEIGHT = 0.04;
+const MAX_POINT_COUNT = 900;
+
+/** Returns the cells on a ridge of the gradient, weighted up near the paper map's boundary. */
+export function findEdgePoints({ gradients, blocks, paper }: Evidence): EdgePoint[] {
+  const { width, height, magnitudes, xComponents, yComponents } = gradients;
+  const relevances = blurPlane(paper, blocks, 1).map(
+    (share) => 2.4 * Math.sqrt(share) * (1.1 - share),
+  );
+  const points: EdgePoint[] = [];
+  for (let y = 1; y < height - 1; y++) {
+    const blockRowOffset = Math.floor(y / BLOCK_SIDE) * blocks.width;
+    for (let x = 1, index = y * width + 1; x < width - 1; x++, index++) {
+      const magnitude = magnitudes[index]!;
+      if (magnitude < MIN_MAGNITUDE) continue;
+      const dx = xComponents[index]!;
+      const dy = yComponents[index]!;
+      const stride = dx * dx > dy * dy ? 1 : width;
+      const before = magnitudes[index - stride]!;
+      const after = magnitudes[index + stride]!;
+      if (magnitude <= before || magnitude < after) continue;
+      const relevance = relevances[blockRowOffset + Math.floor(x / BLOCK_SIDE)]!;
+      const weight = (relevance * magnitude) / (magnitude + HALF_WEIGHT_MAGNITUDE);
+      if (weight < MIN_WEIGHT) continue;
+      // The vertex of the parabola through the three magnitudes.
+      const shift = (after - before) / (2 * (2 * magnitude - before - after));
+      points.push({
+        x: x + 0.5 + (stride === 1 ? shift : 0),
+        y: y + 0.5 + (stride === 1 ? 0 : shift),
+        weight,
+        normalX: dx / magnitude,
+        normalY: dy / magnitude,
+      });
+    }
+  }
+  if (points.length <= MAX_POINT_COUNT) return points;
+  const sortedWeights = Float64Array.from(points, ({ weight }) => weight).sort();
+  const minWeight = sortedWeights[points.length - MAX_POINT_COUNT]!;
+  return points.filter(({ weight }) => weight >= minWeight);
+}

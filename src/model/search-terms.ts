@@ -6,6 +6,7 @@ import { parseTypedAmount } from './typed-amount';
 export const MAX_SEARCH_LENGTH = 100;
 
 const TYPED_DECIMALS = /[.,]\d/;
+const DECIMAL_SEPARATOR = /(?<=\d)[.,](?=\d{1,2}$)/;
 const GROUP_SEPARATORS = /[.,](?=\d{3}(?!\d))/g;
 
 /** Totals from `minMinor` to `maxMinor`, both included, in any of `currencies`. */
@@ -15,9 +16,10 @@ interface AmountRange {
   maxMinor: number;
 }
 
-/** A receipt matches when its store or note contains `foldedText`, or its total is in a range. */
+/** A receipt matches when its store or note contains a spelling, or its total is in a range. */
 export interface SearchTerm {
-  foldedText: string;
+  /** After `foldText`. A number is spelled with a decimal point and with a decimal comma. */
+  spellings: string[];
   amountRanges: AmountRange[];
 }
 
@@ -39,9 +41,13 @@ function parseAmountRanges(text: string): AmountRange[] {
 }
 
 function createSearchTerm(text: string): SearchTerm {
+  const foldedText = foldText(text);
+  const spellings = new Set(
+    ['.', ','].map((separator) => foldedText.replace(DECIMAL_SEPARATOR, separator)),
+  );
   // A form refuses `1,280` as ambiguous, but a search can try both readings.
   const readings = new Set([text, text.replace(GROUP_SEPARATORS, '')]);
-  return { foldedText: foldText(text), amountRanges: [...readings].flatMap(parseAmountRanges) };
+  return { spellings: [...spellings], amountRanges: [...readings].flatMap(parseAmountRanges) };
 }
 
 /** One term for each word, all of which must match. An amount such as `1 234,56 €` is one term. */
@@ -56,7 +62,11 @@ export function parseSearchTerms(searchText = ''): SearchTerm[] {
 export function findMatchingLine(text: string, terms: SearchTerm[]): string {
   const matchCounts = foldText(text)
     .split('\n')
-    .map((line) => terms.filter(({ foldedText }) => line.includes(foldedText)).length);
+    .map(
+      (line) =>
+        terms.filter(({ spellings }) => spellings.some((spelling) => line.includes(spelling)))
+          .length,
+    );
   const line = text.split('\n')[matchCounts.indexOf(Math.max(...matchCounts))] ?? '';
   return line.replace(/\s+/g, ' ').trim();
 }

@@ -5,10 +5,21 @@ import { parseSearchTerms, type SearchTerm } from '../model/search-terms';
 import type { Db } from './schema';
 import { createValueList } from './value-list';
 
-function createTermCondition({ foldedText, amountRanges }: SearchTerm) {
+/** Uses `instr`, to which `%` and `_` are ordinary characters. */
+export function createTextCondition(
+  table: 'receipts' | 'receiptScans',
+  term: SearchTerm,
+): RawBuilder<boolean> {
+  const alternatives = term.spellings.map(
+    (spelling) => sql`instr(${sql.table(table)}.searchText, ${spelling}) > 0`,
+  );
+  return sql`(${sql.join(alternatives, sql` OR `)})`;
+}
+
+function createTermCondition(term: SearchTerm) {
   const alternatives = [
-    sql`instr(receipts.searchText, ${foldedText}) > 0`,
-    ...amountRanges.map(
+    createTextCondition('receipts', term),
+    ...term.amountRanges.map(
       ({ currencies, minMinor, maxMinor }) =>
         sql`(totalMinor BETWEEN ${minMinor} AND ${maxMinor} AND currency IN ${createValueList(currencies)})`,
     ),

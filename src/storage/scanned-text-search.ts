@@ -9,7 +9,7 @@ import {
   type ListCursor,
   type ReceiptListItem,
 } from './receipt-list';
-import { createSearchCondition } from './receipt-selection';
+import { createSearchCondition, createTextCondition } from './receipt-selection';
 import type { Db } from './schema';
 
 /** The receipts that one query reads, so that a long search never holds the only connection. */
@@ -37,9 +37,7 @@ async function searchBatch(
     .select('ocrRawText')
     // The condition is NULL, not false, for a draft without a total.
     .where(sql<boolean>`${createSearchCondition(terms)} IS NOT TRUE`);
-  for (const { foldedText } of terms) {
-    query = query.where(sql`instr(receiptScans.searchText, ${foldedText})`, '>', 0);
-  }
+  for (const term of terms) query = query.where(createTextCondition('receiptScans', term));
   if (batchEnd) query = query.where(createCursorCondition('>=', batchEnd));
 
   const items = (await query.execute()).map(({ ocrRawText, ...item }) => ({

@@ -5,6 +5,7 @@ import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { Chip, ChipGroup } from '../../ui/chips';
 import { Sheet } from '../../ui/sheet';
+import { useIsLargeText } from '../../ui/theme';
 import { useCategories, useTotals } from '../shared/queries';
 import { PeriodPicker } from './period-picker';
 
@@ -18,6 +19,7 @@ interface FilterSheetProps {
 
 export function FilterSheet({ initialFilter, onApply, onClose }: FilterSheetProps) {
   const categories = useCategories();
+  const isLargeText = useIsLargeText();
   const { searchText } = initialFilter;
   const [range, setRange] = useState<ReceiptFilter['range'] | null>(initialFilter.range);
   const [status, setStatus] = useState(initialFilter.status);
@@ -30,6 +32,11 @@ export function FilterSheet({ initialFilter, onApply, onClose }: FilterSheetProp
   };
   const totals = useTotals(filter).data;
   const isRangeValid = range !== null;
+
+  function getShowLabel() {
+    if (!totals || !isRangeValid) return 'Show';
+    return `Show ${isLargeText ? totals.receiptCount : formatCount(totals.receiptCount, 'receipt')}`;
+  }
 
   function applyFilter(nextFilter: ReceiptFilter) {
     onApply(nextFilter);
@@ -52,7 +59,7 @@ export function FilterSheet({ initialFilter, onApply, onClose }: FilterSheetProp
         <>
           <Button label="Clear" variant="text" onPress={() => applyFilter({ searchText })} />
           <Button
-            label={`Show ${totals && isRangeValid ? formatCount(totals.receiptCount, 'receipt') : 'receipts'}`}
+            label={getShowLabel()}
             isDisabled={!isRangeValid}
             onPress={() => applyFilter(filter)}
             style={MAIN_ACTION_STYLE}

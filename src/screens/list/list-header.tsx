@@ -71,8 +71,13 @@ export const ListHeader = memo(function ListHeader({
           />
         )}
       </TotalsSlip>
-      <ReviewQueueButton />
-      <BackupReminder />
+      {/* A search needs the room above the keyboard for its results. */}
+      {!filter.searchText && (
+        <>
+          <ReviewQueueButton />
+          <BackupReminder />
+        </>
+      )}
     </View>
   );
 });

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import type { ReceiptListItem } from '../../storage/receipt-list';
 import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING, useIsLargeText, usePalette } from '../../ui/theme';
+import { SPACING, useIsLargeText, usePalette } from '../../ui/theme';
 import { Thumbnail } from '../../ui/thumbnail';
 import { Touchable } from '../../ui/touchable';
 import { useServices } from '../shared/services';
 import { useFormatters } from '../shared/use-formatters';
+import { DRAFT_BADGE, RowTexts } from './row-texts';
 import { SwipeToDelete } from './swipe-to-delete';
 
-const DRAFT_BADGE = 'Needs review';
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 /** The item is spread into the props, so that `memo` compares its values and not its identity. */
@@ -29,17 +29,26 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps) {
   const isLargeText = useIsLargeText();
   const { files } = useServices();
   const { formatDay, formatMoney } = useFormatters();
+  const swipeOffsetX = useSharedValue(0);
 
   const isSelecting = isSelected !== undefined;
   const isDraft = props.status === 'draft';
   const title = props.store || props.fileName || 'No store';
-  const date = props.date === null ? 'No date' : formatDay(props.date);
+  const date = props.date && formatDay(props.date);
   const amount = props.totalMinor === null ? null : formatMoney(props.totalMinor, props.currency);
+  const details = date ? `${date} · ${categoryName}` : categoryName;
   const description = [title, date, amount].filter(Boolean).join(', ');
   const requestDeletion = () => props.onDelete({ id, description });
 
+  function handlePress() {
+    // The release that ends a swipe can also arrive as a press.
+    if (swipeOffsetX.get() !== 0) return;
+    if (isSelecting) onToggle(id);
+    else onOpen(id);
+  }
+
   return (
-    <SwipeToDelete isEnabled={!isSelecting} onDelete={requestDeletion}>
+    <SwipeToDelete offsetX={swipeOffsetX} isEnabled={!isSelecting} onDelete={requestDeletion}>
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
@@ -50,7 +59,7 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps) {
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && requestDeletion()
         }
-        onPress={() => (isSelecting ? onToggle(id) : onOpen(id))}
+        onPress={handlePress}
         onLongPress={() => onToggle(id)}
         style={[
           styles.row,
@@ -66,39 +75,16 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps) {
             color={isSelected ? 'pen' : 'outline'}
           />
         )}
-        <Thumbnail uri={thumbnailPath && files.getUri(thumbnailPath)} />
-        <View style={[styles.body, !isLargeText && styles.columns]}>
-          <View style={!isLargeText && styles.body}>
-            <Text numberOfLines={2} color={props.store ? 'ink' : 'inkSoft'}>
-              {title}
-            </Text>
-            <Text variant="secondary" color="inkSoft" numberOfLines={2}>
-              {date} · {categoryName}
-            </Text>
-            {matchedLine !== undefined && (
-              <Text variant="secondary" isStrong>
-                “{matchedLine}”
-              </Text>
-            )}
-          </View>
-          <View style={isLargeText ? styles.amountBeneath : styles.amountBeside}>
-            {amount !== null && (
-              <Text isStrong isAmount>
-                {amount}
-              </Text>
-            )}
-            {isDraft && (
-              <Text
-                variant="caption"
-                color="check"
-                isStrong
-                style={[styles.badge, { backgroundColor: palette.highlight }]}
-              >
-                {DRAFT_BADGE}
-              </Text>
-            )}
-          </View>
-        </View>
+        {!(isSelecting && isLargeText) && (
+          <Thumbnail uri={thumbnailPath && files.getUri(thumbnailPath)} />
+        )}
+        <RowTexts
+          title={title}
+          details={details}
+          amount={amount}
+          isDraft={isDraft}
+          matchedLine={matchedLine}
+        />
       </Touchable>
     </SwipeToDelete>
   );
@@ -113,15 +99,5 @@ const styles = StyleSheet.create({
     minHeight: 72,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-  },
-  body: { flex: 1 },
-  columns: { flexDirection: 'row', gap: SPACING.sm },
-  amountBeside: { alignItems: 'flex-end' },
-  amountBeneath: { alignItems: 'flex-start' },
-  badge: {
-    borderRadius: RADIUS.thumbnail,
-    overflow: 'hidden',
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: 1,
   },
 });

@@ -7,8 +7,9 @@ import { setReceiptsCategory } from '../../storage/bulk-edits';
 import { listReceiptIds } from '../../storage/receipt-list';
 import { BottomBar, MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { SPACING, useIsLargeText } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { CategoryPicker } from '../shared/category-picker';
 import { useCategories, useInvalidateQueries, useTotals } from '../shared/queries';
@@ -25,6 +26,7 @@ interface SelectionBarProps {
 
 export function SelectionBar({ filter, selectedIds, onSelect, onDone }: SelectionBarProps) {
   const { db, system } = useServices();
+  const isLargeText = useIsLargeText();
   const categories = useCategories();
   const invalidateQueries = useInvalidateQueries();
   const listedCount = useTotals(filter).data?.receiptCount ?? 0;
@@ -53,14 +55,14 @@ export function SelectionBar({ filter, selectedIds, onSelect, onDone }: Selectio
           </Text>
           {selectedIds.length < listedCount ? (
             <Button
-              label="Select all"
+              label={isLargeText ? 'All' : 'Select all'}
               variant="text"
               onPress={() => selectAllAction.run()}
               style={styles.selectButton}
             />
           ) : (
             <Button
-              label="Select none"
+              label={isLargeText ? 'None' : 'Select none'}
               variant="text"
               isDisabled={isEmpty}
               onPress={() => onSelect([])}
@@ -68,10 +70,11 @@ export function SelectionBar({ filter, selectedIds, onSelect, onDone }: Selectio
             />
           )}
         </View>
-        <Button
+        <IconButton
+          icon="trash-can-outline"
           label="Delete"
-          variant="outlined"
-          isDestructive
+          color="danger"
+          hasCaption={!isLargeText}
           isDisabled={isEmpty}
           onPress={() => setOpenSheet('delete')}
         />

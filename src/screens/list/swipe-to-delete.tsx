@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -12,6 +12,8 @@ const DELETE_DISTANCE = 80;
 const RETURN_DURATION_MS = 200;
 
 interface SwipeToDeleteProps {
+  /** Zero unless the child is being swiped or is sliding back. */
+  offsetX: SharedValue<number>;
   isEnabled: boolean;
   onDelete: () => void;
 }
@@ -21,13 +23,13 @@ interface SwipeToDeleteProps {
  * The library's Swipeable would add a second gesture and five animated views to every row.
  */
 export function SwipeToDelete({
+  offsetX,
   isEnabled,
   onDelete,
   children,
 }: PropsWithChildren<SwipeToDeleteProps>) {
   const palette = usePalette();
   const [isSwiping, setIsSwiping] = useState(false);
-  const offsetX = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   const panGesture = Gesture.Pan()
@@ -47,7 +49,6 @@ export function SwipeToDelete({
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
-      {/* Without `box-only`, the release that ends a swipe could also press the child. */}
       <View collapsable={false} style={isSwiping && styles.swiping}>
         {isSwiping && (
           <View
@@ -69,7 +70,7 @@ export function SwipeToDelete({
 }
 
 const styles = StyleSheet.create({
-  swiping: { overflow: 'hidden', pointerEvents: 'box-only' },
+  swiping: { overflow: 'hidden' },
   action: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -8,12 +8,10 @@ export async function deleteReceipts(
   { db, files }: Pick<Services, 'db' | 'files'>,
   receiptIds: readonly string[],
 ): Promise<void> {
-  const paths: string[] = [];
-  await runInTransaction(db, async (transaction) => {
-    for (const receiptId of receiptIds) {
-      paths.push(...(await listReferencedPaths(transaction, [receiptId])));
-    }
+  const paths = await runInTransaction(db, async (transaction) => {
+    const referencedPaths = await listReferencedPaths(transaction, receiptIds);
     await deleteReceiptRows(transaction, receiptIds);
+    return referencedPaths;
   });
   await discardFiles(files, paths);
 }

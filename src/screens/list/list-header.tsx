@@ -10,6 +10,7 @@ import { Text } from '../../ui/text';
 import { RADIUS, SPACING, usePalette } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { BackupReminder } from '../shared/backup-reminder';
+import { ImportProgress } from '../shared/import-progress';
 import { useCategories, useSettings, useTotals } from '../shared/queries';
 import type { AppNavigation } from '../shared/routes';
 import { TotalsSlip } from '../shared/totals-slip';
@@ -74,6 +75,7 @@ export const ListHeader = memo(function ListHeader({
       {/* A search needs the room above the keyboard for its results. */}
       {!filter.searchText && (
         <>
+          <ImportProgress />
           <ReviewQueueButton />
           <BackupReminder />
         </>

@@ -49,7 +49,7 @@ export const ReceiptList = memo(function ReceiptList(props: ReceiptListProps) {
   const openReceipt = useCallback(
     (receiptId: string) => {
       Keyboard.dismiss();
-      navigation.navigate('Review', { receiptId });
+      navigation.navigate('Detail', { receiptId });
     },
     [navigation],
   );

@@ -4,6 +4,7 @@ import type { Ports } from '../ports/ports';
 import { compactDatabase } from '../storage/database';
 import { resetDatabase } from '../storage/defaults';
 import { RECEIPT_DIRECTORIES } from '../storage/stored-files';
+import { getImportQueue } from './imports/import-queue';
 import type { Services } from './services';
 
 async function removeCachedFiles(files: Files): Promise<void> {
@@ -17,7 +18,9 @@ async function removeReceiptFiles(files: Files): Promise<void> {
 }
 
 /** Returns the app to the state of a fresh install. */
-export async function deleteAllData({ db, files, system }: Services): Promise<void> {
+export async function deleteAllData(services: Services): Promise<void> {
+  const { db, files, system } = services;
+  await getImportQueue(services).reset();
   // The cache goes first: the transaction may need its space, and start-up keeps recent exports.
   await removeCachedFiles(files);
   await resetDatabase(db, system.getLocale());

@@ -10,6 +10,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
 import type { OpenedBackup } from '../../workflows/backup/open-backup';
+import { getImportQueue } from '../../workflows/imports/import-queue';
 import { useInvalidateQueries } from '../shared/queries';
 import type { ScreenProps } from '../shared/routes';
 import { useServices } from '../shared/services';
@@ -41,6 +42,8 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
     try {
       const count = await restoreBackup(services, backup, { ...options, selectedDeletedIds });
       await invalidateQueries('receipts', 'categories', 'settings');
+      // A draft can be backed up before its pages are read.
+      void getImportQueue(services).start();
       showToast(count > 0 ? `${formatCount(count, 'receipt')} restored` : 'Categories restored');
       if (navigation.isFocused()) navigation.popToTop();
     } finally {

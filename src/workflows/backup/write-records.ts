@@ -73,6 +73,10 @@ function countFiles({ pages, attachment }: StoredReceipt | BackupRecord): number
   return pages.length + (attachment ? 1 : 0);
 }
 
+function holdsOnlyPendingFile(stored: StoredReceipt): boolean {
+  return stored.hasPendingImport && !stored.isEdited && countFiles(stored) === 0;
+}
+
 /** Validates as a restore does, so that no backup is made that could not be restored. */
 function writeRecordFile(directory: BackupDirectory, records: BackupRecord[], fileNumber: number) {
   const lines = recordListSchema.parse(records).map((record) => JSON.stringify(record));
@@ -100,8 +104,7 @@ export async function writeRecords(
     const records: BackupRecord[] = [];
     for (const stored of batch) {
       if (stored.hasPendingImport) counts.pendingFileCount += 1;
-      // Without its file, such a draft holds nothing unless the user has typed values into it.
-      if (stored.hasPendingImport && !stored.isEdited) continue;
+      if (holdsOnlyPendingFile(stored)) continue;
       counts.receiptCount += 1;
       const record = await copyReceipt({ files, directory }, stored, counts.receiptCount);
       counts.missingFileCount += countFiles(stored) - countFiles(record);

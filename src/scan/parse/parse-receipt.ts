@@ -1,17 +1,14 @@
-import { isCurrencyCode } from '../../model/currency';
-import { addDays, EARLIEST_DAY, type DateFormat, type Day } from '../../model/day';
-import type { Candidate, FieldReading, Reading, SourceLine } from '../../model/reading';
-import { MAX_STORE_LENGTH } from '../../model/receipt';
+import type { Reading } from '../../model/reading';
 import type { PageText } from '../../model/recognized-text';
-import { parseTypedAmount } from '../../model/typed-amount';
-import { parseTypedDate } from '../../model/typed-date';
-import { buildRows } from './rows';
+import { chooseDate } from './fields/date';
+import { readPaymentMethod } from './fields/payment-method';
+import { isRefundSlip } from './fields/refund';
+import { chooseStore } from './fields/store';
+import { chooseTax, chooseTotal } from './fields/total-and-tax';
+import type { ParseContext } from './parse-context';
+import { proposeFields } from './propose-fields';
 
-export interface ParseContext {
-  dateFormat: DateFormat;
-  defaultCurrency: string;
-  today: Day;
-}
+export type { ParseContext };
 
 export interface ParsedReceipt {
   /** Its values always satisfy the validation rules of a draft. */
@@ -20,60 +17,23 @@ export interface ParsedReceipt {
   ocrRawText: string;
 }
 
-const CURRENCY_BY_SIGN: Record<string, string> = { '€': 'EUR', '£': 'GBP', $: 'USD' };
-
-function findCandidates<Value>(rows: SourceLine[], findValues: (text: string) => Value[]) {
-  return rows.flatMap((source) => findValues(source.text).map((value) => ({ value, source })));
-}
-
-function chooseFirst<Value>([candidate]: Candidate<Value>[]): FieldReading<Value> | null {
-  return candidate ? { ...candidate, confidence: 0.5, isDoubtful: false, alternatives: [] } : null;
-}
-
-function findAmounts(text: string, currency: string): number[] {
-  const results = (text.match(/\d[\d.,]{0,12}[.,]\d{2}(?!\d)/g) ?? []).map((match) =>
-    parseTypedAmount(match, currency),
-  );
-  return results.flatMap((result) => (result.isValid ? [result.value] : [])).reverse();
-}
-
-function findDates(text: string, { dateFormat, today }: ParseContext): Day[] {
-  return (text.match(/\d{1,4}[/.-]\d{1,2}[/.-]\d{2,4}/g) ?? [])
-    .map((match) => parseTypedDate(match, dateFormat))
-    .flatMap((result) => (result.isValid ? [result.value] : []))
-    .filter((day) => day >= EARLIEST_DAY && day <= addDays(today, 1));
-}
-
-function findCurrencies(text: string): string[] {
-  return (text.match(/[€£$]|\b[A-Z]{3}(?= ?\d+[.,]\d\d)/g) ?? [])
-    .map((match) => CURRENCY_BY_SIGN[match] ?? match)
-    .filter(isCurrencyCode);
-}
-
-function findStores(text: string): string[] {
-  return /\p{L}{3}/u.test(text) ? [text.slice(0, MAX_STORE_LENGTH)] : [];
-}
-
-/** Reads `pages`, in order, as one receipt. */
+/** Reads `pages`, in order, as one receipt. docs/reading.md describes the stages. */
 export function parseReceipt(pages: PageText[], context: ParseContext): ParsedReceipt {
-  const rows = pages.flatMap(buildRows);
-  const currency = chooseFirst(findCandidates(rows, findCurrencies));
-  const amountCurrency = currency?.value ?? context.defaultCurrency;
-  const amounts = findCandidates(rows, (text) => findAmounts(text, amountCurrency));
-  const filterByLabel = (label: RegExp) => amounts.filter(({ source }) => label.test(source.text));
-  const total =
-    chooseFirst(filterByLabel(/\b(total|amount due|balance)\b/i)) ??
-    chooseFirst([...amounts].sort((a, b) => b.value - a.value));
-  const taxes = filterByLabel(/\b(tax|vat|gst|hst)\b/i);
+  const { rows, ledger, currency, amountCurrency, stores, dates, amountPairs } = proposeFields(
+    pages,
+    context,
+  );
+  const total = chooseTotal(amountPairs);
+  const isRefund = isRefundSlip(rows, ledger, total?.value);
   const reading: Reading = {
-    store: chooseFirst(findCandidates(rows.slice(0, Math.ceil(rows.length / 5)), findStores)),
-    date: chooseFirst(findCandidates(rows, (text) => findDates(text, context))),
-    total,
-    tax: chooseFirst(taxes.filter(({ value }) => total !== null && value <= total.value)),
+    store: chooseStore(stores),
+    date: chooseDate(dates),
+    total: isRefund ? null : total,
+    tax: isRefund ? null : chooseTax(amountPairs, total?.value),
     currency,
-    paymentMethod: null,
+    paymentMethod: readPaymentMethod(rows, total?.value),
     amountCurrency,
-    isRefund: false,
+    isRefund,
   };
   return { reading, ocrRawText: rows.map((row) => row.text).join('\n') };
 }

@@ -1,0 +1,118 @@
+import type { LabelledAmount } from './label-amounts';
+import { getAmounts, isPrintedAs, isWellFormed, type Ledger } from './ledger';
+import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
+
+const SUM_ROLES: Role[] = [...TOTAL_ROLES, 'subtotal', 'amount', 'gross'];
+const SETTLED_ROLES: Role[] = [...TOTAL_ROLES, ...PAYMENT_ROLES];
+/** The smallest coin, in minor units, where cash is rounded. */
+const ROUNDING_STEP = 5;
+
+function getPositiveValues(ledger: Ledger, ...roles: Role[]): number[] {
+  return getAmounts(ledger, ...roles).flatMap(({ value }) => value || []);
+}
+
+/** tendered − change = total */
+export function isTenderedLessChange(total: number, ledger: Ledger): boolean {
+  return getPositiveValues(ledger, 'change').some((change) =>
+    isPrintedAs(ledger, total + change, ...PAYMENT_ROLES, 'unlabelled', 'amount'),
+  );
+}
+
+/** value − change = a printed total, so `value` is what was handed over. */
+export function isTendered(value: number, ledger: Ledger): boolean {
+  return getPositiveValues(ledger, 'change').some((change) =>
+    isPrintedAs(ledger, value - change, ...SUM_ROLES),
+  );
+}
+
+function isRoundingOf(rounded: number, unrounded: number, ledger: Ledger): boolean {
+  const difference = Math.abs(rounded - unrounded);
+  if (difference === 0 || rounded % ROUNDING_STEP !== 0) return false;
+  if (unrounded % ROUNDING_STEP !== 0 && difference < ROUNDING_STEP) return true;
+  return rounded % 100 === 0 && isPrintedAs(ledger, difference, 'rounding');
+}
+
+export function isAfterRounding(total: number, ledger: Ledger): boolean {
+  return getPositiveValues(ledger, ...SUM_ROLES).some((sum) => isRoundingOf(total, sum, ledger));
+}
+
+export function isBeforeRounding(value: number, ledger: Ledger): boolean {
+  const roles = ledger.amountsByRole.has('rounding')
+    ? [...SETTLED_ROLES, 'rounding' as const]
+    : TOTAL_ROLES;
+  return getPositiveValues(ledger, ...roles).some((total) => isRoundingOf(total, value, ledger));
+}
+
+/** What a tip, a fee or a discount adds to the total. */
+function listAdjustments(ledger: Ledger): { change: number; rowIndex: number }[] {
+  return getAmounts(ledger, 'tip', 'fee', 'discount')
+    .filter(({ value }) => value > 0)
+    .map(({ value, role, row }) => ({
+      change: role === 'discount' ? -value : value,
+      rowIndex: row.index,
+    }));
+}
+
+function isAdjusted(ledger: Ledger, before: number, after: number, rowIndex: number): boolean {
+  const findAmounts = (value: number) => ledger.amountsByValue.get(value) ?? [];
+  return (
+    findAmounts(before).some(({ role, row }) => row.index < rowIndex && role !== 'unlabelled') &&
+    findAmounts(after).some(({ role, row }) => row.index > rowIndex && SETTLED_ROLES.includes(role))
+  );
+}
+
+/** an earlier sum + tip or fee − discount = total */
+export function isAfterAdjustment(total: number, ledger: Ledger): boolean {
+  return listAdjustments(ledger).some(({ change, rowIndex }) =>
+    isAdjusted(ledger, total - change, total, rowIndex),
+  );
+}
+
+export function isBeforeAdjustment(value: number, ledger: Ledger): boolean {
+  return listAdjustments(ledger).some(({ change, rowIndex }) =>
+    isAdjusted(ledger, value, value + change, rowIndex),
+  );
+}
+
+/** total − a payment = value, so `value` is what remains to be paid, or the change. */
+export function isRemainder(value: number, ledger: Ledger): boolean {
+  return getPositiveValues(ledger, ...PAYMENT_ROLES).some((payment) =>
+    isPrintedAs(ledger, value + payment, 'total', 'finalTotal', 'totalWithTax', 'gross'),
+  );
+}
+
+/** Every sum that tips, fees, discounts and rounding can add to subtotal + tax, including 0. */
+export function listExtraSums(ledger: Ledger): number[] {
+  const listChanges = (role: Role, count: number) => {
+    const amounts = getAmounts(ledger, role).filter((amount) => isWellFormed(amount, ledger));
+    return [...new Set(amounts.map(({ value }) => value))].slice(-count);
+  };
+  const changes = [
+    ...listChanges('tip', 1),
+    ...listChanges('fee', 2),
+    ...listChanges('discount', 2).map((value) => -value),
+    ...listChanges('rounding', 1).flatMap((value) => [value, -value]),
+  ];
+  const sums = changes.reduce((all, change) => [...all, ...all.map((sum) => sum + change)], [0]);
+  return [...new Set(sums)];
+}
+
+/** The values that equal the sum of two or more amounts printed directly above them. */
+export function findColumnSums(ledger: Ledger): Set<number> {
+  const lastAmountByRow = new Map<number, LabelledAmount>();
+  for (const amount of ledger.amounts) {
+    if (isWellFormed(amount, ledger) && amount.value > 0)
+      lastAmountByRow.set(amount.row.index, amount);
+  }
+  const columnSums = new Set<number>();
+  const earlierPrefixSums = new Set<number>();
+  let previousPrefixSum = NaN;
+  let prefixSum = 0;
+  for (const { value, isNegative, role } of lastAmountByRow.values()) {
+    if (earlierPrefixSums.has(prefixSum - value)) columnSums.add(value);
+    earlierPrefixSums.add(previousPrefixSum);
+    previousPrefixSum = prefixSum;
+    prefixSum += isNegative || role === 'discount' ? -value : value;
+  }
+  return columnSums;
+}

@@ -1,0 +1,80 @@
+import { defineFeatures, type Evidence } from '../scoring/evidence';
+import { listExtraSums } from './arithmetic';
+import { isPrintedAs, type Ledger } from './ledger';
+import { proposeTaxes, type TaxOption } from './propose-taxes';
+import { proposeTotals, type TotalOption } from './propose-totals';
+import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
+import { isTaxInGross } from './tax-rates';
+
+/** One reading of both amounts. Null stands for a value that is not printed or not legible. */
+export interface AmountPair {
+  total: TotalOption | null;
+  tax: TaxOption | null;
+  evidence: Evidence[];
+}
+
+interface Subject {
+  total: number;
+  tax: number;
+  extraSums: number[];
+  ledger: Ledger;
+}
+
+const BASE_ROLES: Role[] = ['subtotal', 'net', 'netTotal', 'total', 'amount', 'itemCount'];
+
+/** subtotal + tax + tip + fees − discounts ± rounding = total */
+function addsUp({ total, tax, extraSums, ledger }: Subject): boolean {
+  return extraSums.some(
+    (extra) => tax + extra !== 0 && isPrintedAs(ledger, total - tax - extra, ...BASE_ROLES),
+  );
+}
+
+const findTaxedEvidence = defineFeatures<Subject>('pair', {
+  addsUp: [3.5, addsUp],
+  netIsPrinted: [1, ({ total, tax, ledger }) => ledger.amountsByValue.has(total - tax)],
+  matchesRate: [
+    2,
+    ({ total, tax, ledger }) => ledger.rates.some((rate) => isTaxInGross(tax, total, rate)),
+  ],
+  totalIsBeforeTax: [
+    -3,
+    ({ total, tax, ledger }) =>
+      isPrintedAs(ledger, total + tax, ...TOTAL_ROLES, ...PAYMENT_ROLES, 'gross'),
+  ],
+  highTaxShare: [-3, ({ total, tax }) => tax > total * 0.22],
+  impossibleTaxShare: [-4, ({ total, tax }) => tax > total * 0.45],
+  lowTaxShare: [-1, ({ total, tax }) => tax < total * 0.01],
+});
+
+const findUntaxedEvidence = defineFeatures<Subject>('pair', {
+  addsUpWithoutTax: [
+    1,
+    (subject) => addsUp(subject) || isPrintedAs(subject.ledger, subject.total, 'subtotal', 'net'),
+  ],
+});
+
+const findAbsenceEvidence = defineFeatures<Omit<AmountPair, 'evidence'>>('pair', {
+  noTotal: [1.5, ({ total }) => total === null],
+  noTax: [0.5, ({ tax }) => tax === null],
+  taxWithoutTotal: [-0.5, ({ total, tax }) => total === null && tax !== null],
+});
+
+/** Stage 4: pairs each total with each tax, and weighs the pair by the receipt's arithmetic. */
+export function proposeAmountPairs(ledger: Ledger): AmountPair[] {
+  const extraSums = listExtraSums(ledger);
+  const taxes = [...proposeTaxes(ledger), null];
+  const createPair = (total: TotalOption | null, tax: TaxOption | null): AmountPair => {
+    const evidence = [...findAbsenceEvidence({ total, tax }), ...(tax?.evidence ?? [])];
+    if (total) {
+      const subject = { total: total.amount.value, tax: tax?.value ?? 0, extraSums, ledger };
+      const findPairEvidence = subject.tax > 0 ? findTaxedEvidence : findUntaxedEvidence;
+      evidence.push(...total.evidence, ...findPairEvidence(subject));
+    }
+    return { total, tax, evidence };
+  };
+  return [...proposeTotals(ledger), null].flatMap((total) =>
+    taxes
+      .filter((tax) => !total || !tax || tax.value <= total.amount.value)
+      .map((tax) => createPair(total, tax)),
+  );
+}

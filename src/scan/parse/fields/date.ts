@@ -1,0 +1,156 @@
+import { getYear, type Day } from '../../../model/day';
+import type { FieldReading } from '../../../model/reading';
+import { countLetters } from '../layout/normalize-text';
+import { createSourceLine, getHorizontalGap } from '../layout/row';
+import type { ParseContext } from '../parse-context';
+import { defineFeatures, selectStrongest } from '../scoring/evidence';
+import {
+  createFieldReading,
+  proposeAbsence,
+  rankProposals,
+  type Proposal,
+  type Thresholds,
+} from '../scoring/rank-proposals';
+import { hasConcept, selectKeywords, type Keyword } from '../tokens/keywords';
+import { getPrices, type TokenRow } from '../tokens/tokenize-rows';
+import type { Concept } from '../words/word-list';
+import { resolveDates, type PrintedDate } from './date-order';
+
+export interface DateProposal extends Proposal<Day> {
+  date?: PrintedDate;
+}
+
+interface Subject extends PrintedDate {
+  label: Keyword[];
+  rows: TokenRow[];
+  /** All dates on the receipt, in reading order. */
+  dates: PrintedDate[];
+  context: ParseContext;
+}
+
+const THRESHOLDS: Thresholds = { fill: 0.1, trust: 0.85 };
+/** Bounds the work on a long statement, whose own date is on its first page. */
+const MAX_DATE_COUNT = 60;
+const LABEL_CONCEPTS: Concept[] = ['date', 'issueDate', 'relatedDate', 'deadline'];
+
+/** The keywords before the date in its cell, else in the cell to its left, else in the cell above. */
+function findLabel({ token, row }: PrintedDate, rows: TokenRow[]): Keyword[] {
+  const previousDateEnd = row.dates.findLast(({ end }) => end <= token.start)?.end ?? 0;
+  const labelsBefore = row.cells
+    .filter(({ start }) => start <= token.start)
+    .slice(-3)
+    .reverse()
+    .map((cell) =>
+      selectKeywords(row, { start: Math.max(cell.start, previousDateEnd), end: token.start }),
+    );
+  const rowAbove = rows[row.index - 1];
+  const labelsAbove =
+    rowAbove?.dates.length === 0
+      ? rowAbove.cells
+          .filter((cell) => getHorizontalGap(row, token, rowAbove, cell) < 0)
+          .map((cell) => selectKeywords(rowAbove, cell))
+      : [];
+  const labels = [...labelsBefore, ...(row.hasTime ? [] : labelsAbove)];
+  return labels.find((label) => hasConcept(label, ...LABEL_CONCEPTS)) ?? [];
+}
+
+function countCellLetters({ row, token }: Subject): number {
+  const cell = row.cells.findLast(({ start }) => start <= token.start);
+  return countLetters(row.foldedText.slice(cell?.start, cell?.end));
+}
+
+function isInRange({ row, token }: Subject): boolean {
+  return row.dates.some((other) => {
+    const textBetween = row.foldedText.slice(
+      Math.min(token.end, other.end),
+      Math.max(token.start, other.start),
+    );
+    return other !== token && /^\s?(?:-|[a-z]{1,7})\s?$/.test(textBetween);
+  });
+}
+
+function isConfirmed({ token, day, dates }: Subject): boolean {
+  return dates.some(
+    (other) => other.token !== token && [other.day, ...other.otherDays].includes(day),
+  );
+}
+
+function contradictsSetting({ token, day, context }: Subject): boolean {
+  if (token.hasMonthName || context.dateFormat === 'ymd') return false;
+  const orders = token.readings.filter((reading) => reading.day === day).map(({ order }) => order);
+  return !orders.includes(context.dateFormat) && !(token.hasFullYear && orders.includes('ymd'));
+}
+
+const findEvidence = defineFeatures<Subject>('date', {
+  issueLabel: [5, ({ label }) => hasConcept(label, 'issueDate')],
+  plainLabel: [
+    2,
+    ({ label }) => hasConcept(label, 'date') && !hasConcept(label, 'deadline', 'relatedDate'),
+  ],
+  relatedLabel: [-0.7, ({ label }) => hasConcept(label, 'relatedDate')],
+  deadlineLabel: [
+    -7,
+    ({ label }) => hasConcept(label, 'deadline') && !hasConcept(label, 'issueDate'),
+  ],
+  besideTitle: [1, ({ row }) => hasConcept(row.keywords, 'title')],
+  besideTime: [2, ({ row }) => row.hasTime],
+  nearTime: [
+    1,
+    ({ row, rows }) => !row.hasTime && [-1, 1].some((step) => rows[row.index + step]?.hasTime),
+  ],
+  besidePrice: [-1, ({ row }) => getPrices(row).length > 0],
+  inSentence: [-1, (subject) => countCellLetters(subject) > 22],
+  inRange: [-2, isInRange],
+  fullYear: [0.7, ({ token }) => token.hasFullYear],
+  monthName: [0.7, ({ token }) => token.hasMonthName],
+  unambiguous: [0.5, ({ otherDays }) => otherDays.length === 0],
+  damaged: [-2.5, ({ token }) => token.isDamaged],
+  digitsOnly: [-3, ({ token, row }) => /^\d+$/.test(row.text.slice(token.start, token.end))],
+  contradictsSetting: [-1, contradictsSetting],
+  confirmed: [1.5, isConfirmed],
+  disproved: [
+    -3,
+    ({ otherDays, dates }) =>
+      dates.some((other) => other.otherDays.length === 0 && otherDays.includes(other.day)),
+  ],
+  first: [0.7, ({ token, dates }) => token === dates[0]?.token],
+  yearsBeforeOthers: [
+    -1,
+    ({ day, dates }) =>
+      dates.some((other) => !other.token.isDamaged && getYear(other.day) > getYear(day) + 1),
+  ],
+  // Scores must not depend on how soon a receipt is scanned, so only an extreme age counts.
+  decadesOld: [-1.5, ({ day, context }) => getYear(context.today) - getYear(day) > 20],
+});
+
+/** One proposal for each day, from its best printing, so that a column of dates gains nothing. */
+export function proposeDates(rows: TokenRow[], context: ParseContext): DateProposal[] {
+  const dates = resolveDates(rows, context).slice(0, MAX_DATE_COUNT);
+  const proposals = dates.map((date) => ({
+    date,
+    candidate: { value: date.day, source: createSourceLine(date.row) },
+    evidence: findEvidence({ ...date, label: findLabel(date, rows), rows, dates, context }),
+  }));
+  const bestProposals = [...new Set(dates.map(({ day }) => day))].flatMap((day) =>
+    selectStrongest(
+      proposals.filter(({ date }) => date.day === day),
+      1,
+    ),
+  );
+  return [...bestProposals, proposeAbsence('date', -1.5)];
+}
+
+export function chooseDate(proposals: DateProposal[]): FieldReading<Day> | null {
+  const [best, ...others] = rankProposals(proposals);
+  const date = proposals.find((proposal) => proposal.date?.day === best?.value)?.date;
+  if (!best || !date) return null;
+  const otherOrderShare = date.isOrderGuessed ? 0.2 : 0.01;
+  const otherOrders = date.otherDays.map((value) => ({
+    ...best,
+    value,
+    probability: best.probability * otherOrderShare,
+  }));
+  const probability = best.probability * (1 - otherOrderShare * otherOrders.length);
+  const otherDates = others.filter(({ value }) => !date.otherDays.includes(value));
+  return createFieldReading([{ ...best, probability }, ...otherOrders, ...otherDates], THRESHOLDS);
+}

@@ -1,0 +1,7 @@
+import type { DateFormat, Day } from '../../model/day';
+
+export interface ParseContext {
+  dateFormat: DateFormat;
+  defaultCurrency: string;
+  today: Day;
+}

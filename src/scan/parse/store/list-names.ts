@@ -1,0 +1,106 @@
+import { countLetters, createTextKey, foldCharacters } from '../layout/normalize-text';
+import { hasConcept, type Keyword } from '../tokens/keywords';
+import { getPrices, type TokenRow } from '../tokens/tokenize-rows';
+import { extractName, truncateName, type NameLine } from './extract-name';
+import {
+  findPartyLabel,
+  isAddressLine,
+  isBareLabel,
+  isBesideLabel,
+  isContactLine,
+  isRegistrationLine,
+} from './line-kinds';
+import { getLineDistance, type Segment } from './segments';
+
+/** A possible name of the store, on one line or wrapped over several. */
+export interface Name {
+  text: string;
+  foldedText: string;
+  key: string;
+  keywords: Keyword[];
+  lines: NameLine[];
+  firstLine: NameLine;
+  lastLine: NameLine;
+}
+
+const MAX_WRAPPED_LINE_COUNT = 3;
+const MAX_WRAPPED_LENGTH = 60;
+/** In line heights. */
+const MAX_WRAPPED_LINE_DISTANCE = 1.9;
+
+export function createName(firstLine: NameLine, ...otherLines: NameLine[]): Name {
+  const lines = [firstLine, ...otherLines];
+  const text = truncateName(lines.map((line) => line.text).join(' '));
+  return {
+    text,
+    foldedText: foldCharacters(text),
+    key: createTextKey(text),
+    keywords: lines.flatMap(({ keywords }) => keywords),
+    lines,
+    firstLine,
+    lastLine: otherLines.at(-1) ?? firstLine,
+  };
+}
+
+/** Whether "Welcome to" or the like ends just before `line`, in its row or the one above. */
+export function followsIntro({ segment }: NameLine): boolean {
+  if (hasConcept(segment.keywords, 'storeIntro')) return true;
+  const { above } = segment;
+  return above !== undefined && hasConcept(above.keywords, 'storeIntro') && !extractName(above);
+}
+
+export function followsSellerLabel({ segment }: NameLine): boolean {
+  return (
+    findPartyLabel(segment, 'seller') !== null ||
+    isBesideLabel(segment, 'seller') ||
+    (segment.above !== undefined && isBareLabel(segment.above, 'seller'))
+  );
+}
+
+export function hasTransactionData({ row, start, end, foldedText }: Segment): boolean {
+  const tokens = [...row.dates, ...getPrices(row)];
+  return (
+    tokens.some((token) => token.start >= start && token.start < end) || /\d:\d\d/.test(foldedText)
+  );
+}
+
+/** The share of the name's letters that are in words which every till prints. */
+export function getBoilerplateShare({ lines, foldedText }: Name): number {
+  const letterCounts = lines.flatMap(({ keywords, segment }) =>
+    keywords
+      .filter((keyword) => !hasConcept([keyword], 'businessType', 'legalSuffix', 'street'))
+      .map(({ start, end }) => countLetters(segment.row.foldedText.slice(start, end))),
+  );
+  return Math.min(1, letterCounts.reduce((a, b) => a + b, 0) / countLetters(foldedText));
+}
+
+/** Whether nothing marks `name` as another kind of line. */
+export function isPlainText(name: Name): boolean {
+  return (
+    getBoilerplateShare(name) < 0.6 &&
+    !hasTransactionData(name.firstLine.segment) &&
+    !isAddressLine(name) &&
+    !isContactLine(name) &&
+    !isRegistrationLine(name)
+  );
+}
+
+export function isPricedRow(row: TokenRow): boolean {
+  return getPrices(row).some(({ end }) => end >= row.text.length - 5);
+}
+
+/** The names that start with one of `names` and continue on the lines below it. */
+export function listWrappedNames(names: Name[]): Name[] {
+  const lineBySegment = new Map(names.map(({ firstLine }) => [firstLine.segment, firstLine]));
+  const extendName = (name: Name): Name[] => {
+    const { segment } = name.lastLine;
+    const nextLine = segment.below && lineBySegment.get(segment.below);
+    if (!nextLine || name.lines.length === MAX_WRAPPED_LINE_COUNT) return [];
+    if (getLineDistance(segment, nextLine.segment) > MAX_WRAPPED_LINE_DISTANCE) return [];
+    const longerName = createName(name.firstLine, ...name.lines.slice(1), nextLine);
+    return longerName.text.length > MAX_WRAPPED_LENGTH
+      ? []
+      : [longerName, ...extendName(longerName)];
+  };
+  return names.flatMap(extendName);
+}

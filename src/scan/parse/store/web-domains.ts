@@ -1,0 +1,27 @@
+import { createTextKey } from '../layout/normalize-text';
+import type { NameLine } from './extract-name';
+import { isInCustomerBlock } from './line-kinds';
+import type { Segment } from './segments';
+
+/** After `www.` or `@`, OCR's stray spaces are tolerated; elsewhere a common ending is required. */
+const DOMAIN =
+  /(?<=(?:ww ?[.,]|[a-z\d]@) ?)[a-z][a-z\d -]{1,30}?(?= ?\. ?[a-z]{2})|(?<![a-z\d-])[a-z][a-z\d-]{2,30}(?= ?\. ?(?:com|net|org|co\.[a-z]{2})\b|\.(?:io|de|fr|nl|ca|ie|es|it|ch|at|be|pl|cz|se|eu)\b)/;
+
+/** Mail providers and social networks, whose names say nothing about the business. */
+const SHARED_DOMAINS = new Set(
+  `gmail googlemail hotmail outlook live yahoo icloud aol gmx web protonmail facebook twitter
+  instagram youtube linkedin yelp tripadvisor example`.split(/\s+/),
+);
+
+/** The names in the web and e-mail addresses of the business: `oakhardware` in oakhardware.com. */
+export function findDomainNames(segments: Segment[]): NameLine[] {
+  return segments.flatMap((segment) => {
+    const match = segment.foldedText.includes('.') ? DOMAIN.exec(segment.foldedText) : null;
+    if (!match || SHARED_DOMAINS.has(createTextKey(match[0])) || isInCustomerBlock(segment))
+      return [];
+    const start = segment.start + match.index;
+    const end = start + match[0].length;
+    const text = segment.row.text.slice(start, end).replaceAll(' ', '');
+    return [{ segment, start, end, text, keywords: [] }];
+  });
+}

@@ -1,0 +1,96 @@
+import { countLetters, createTextKey } from '../layout/normalize-text';
+import { defineFeatures } from '../scoring/evidence';
+import { hasConcept } from '../tokens/keywords';
+import type { NameLine } from './extract-name';
+import { isAddressLine, isContactLine, isRegistrationLine } from './line-kinds';
+import { getBoilerplateShare, hasTransactionData, type Name } from './list-names';
+
+function endsWithLegalSuffix({ keywords, end }: NameLine): boolean {
+  return keywords.some((keyword) => {
+    const isDistinctive = keyword.end - keyword.start > 3;
+    return hasConcept([keyword], 'legalSuffix') && (isDistinctive || keyword.end >= end - 1);
+  });
+}
+
+export function hasLegalSuffix({ lastLine }: Name): boolean {
+  return endsWithLegalSuffix(lastLine);
+}
+
+/** Whether the line has only words such as "Restaurant" and "Ltd", which name no one. */
+function isGenericLine({ keywords, text }: NameLine): boolean {
+  const genericLength = keywords
+    .filter((keyword) => hasConcept([keyword], 'businessType', 'legalSuffix', 'country'))
+    .reduce((length, { start, end }) => length + end - start, 0);
+  return genericLength > 0 && genericLength >= createTextKey(text).length - 1;
+}
+
+function hasUnevenLines({ lines }: Name): boolean {
+  const heights = lines.map(({ segment }) => segment.height);
+  return Math.max(...heights) > 1.35 * Math.min(...heights);
+}
+
+/** A logo, and the same name again in type below it. */
+function repeatsItself({ lines }: Name): boolean {
+  const keys = lines.map(({ text }) => createTextKey(text));
+  return keys.some((key, index) =>
+    keys
+      .slice(index + 1)
+      .some((later) => later.includes(key.slice(0, 5)) || later.includes(key.slice(-5))),
+  );
+}
+
+function hasConnector({ lines }: Name): boolean {
+  return /(?:&|\band|\bof|\bthe|\bde|\bla)\n|\n(?:&|and\b|of\b)/i.test(
+    lines.map(({ text }) => text).join('\n'),
+  );
+}
+
+function getFragmentShare({ foldedText }: Name): number {
+  const words = foldedText.split(' ');
+  return words.filter((word) => /^[a-z\d]{1,2}$/.test(word)).length / words.length;
+}
+
+/** What the words of a name say about it, wherever it is printed. */
+export const findWordingEvidence = defineFeatures<Name>('store', {
+  legalSuffix: [2.5, hasLegalSuffix],
+  businessType: [1.2, ({ keywords }) => hasConcept(keywords, 'businessType')],
+  genericOnly: [-4, ({ lines }) => lines.every(isGenericLine)],
+  boilerplateShare: [-3, getBoilerplateShare],
+  boilerplateOnly: [-3, (name) => getBoilerplateShare(name) > 0.85],
+  title: [-2, ({ keywords }) => hasConcept(keywords, 'title')],
+  metadata: [-1, ({ keywords }) => hasConcept(keywords, 'metadata', 'itemColumn')],
+  greeting: [-2, ({ keywords }) => hasConcept(keywords, 'greeting')],
+  thirdParty: [-2.5, ({ keywords }) => hasConcept(keywords, 'thirdParty')],
+  streetWord: [-1, ({ keywords }) => hasConcept(keywords, 'street')],
+  address: [-3, isAddressLine],
+  contact: [-2.5, isContactLine],
+  registration: [-3, isRegistrationLine],
+  transactionData: [-3, ({ firstLine }) => hasTransactionData(firstLine.segment)],
+  colon: [-2, ({ text }) => text.includes(':')],
+  digitShare: [-3, ({ key }) => 1 - countLetters(key) / key.length],
+  strayPunctuation: [-1, ({ text }) => /[=_~|\\<>[\]{}?;"$%*]/.test(text)],
+  fragmentShare: [-1.5, getFragmentShare],
+  twoLetters: [-1.5, ({ key }) => /^\w{1,2}$/.test(key)],
+  threeLetters: [-0.7, ({ key }) => /^\w{3}$/.test(key)],
+  sentence: [-1.5, ({ key }) => key.length > 36],
+  lowerCaseStart: [-1.2, ({ text }) => /^[a-z]/.test(text)],
+  parenthesized: [-1.5, ({ text }) => text.startsWith('(')],
+  danglingConnector: [
+    -2,
+    ({ foldedText }) => /^(?:&|and |of )|(?:&| and| of|\bthe)$/.test(foldedText),
+  ],
+  wrapped: [-1, ({ lines }) => lines.length - 1],
+  wrappedUnevenly: [-1, hasUnevenLines],
+  wrappedRepeat: [-3, repeatsItself],
+  wrappedAtConnector: [2, hasConnector],
+  wrappedGenericEnd: [1.5, ({ lines, lastLine }) => lines.length > 1 && isGenericLine(lastLine)],
+  wrappedSingleWords: [
+    1,
+    ({ lines }) => lines.length > 1 && lines.every(({ text }) => text.length <= 10),
+  ],
+  wrappedAfterSuffix: [-3, ({ lines }) => lines.slice(0, -1).some(endsWithLegalSuffix)],
+  wrappedBeforeFullName: [
+    -1.5,
+    (name) => name.lines.length > 1 && hasLegalSuffix(name) && name.lastLine.text.length > 20,
+  ],
+});

@@ -1,0 +1,120 @@
+import leven from 'leven';
+import type { Row, Span } from '../layout/row';
+import { getShape, getVocabulary, listDeletions, type Phrase, type TrieNode } from './vocabulary';
+
+export interface PhraseMatch extends Span {
+  phrases: Phrase[];
+  /** True when the printed word may be another word altogether. */
+  isApproximate: boolean;
+}
+
+/** A row without its spaces and punctuation, which OCR adds and drops freely. */
+interface CompactText {
+  characters: string;
+  /** The offset in the row of each character. */
+  offsets: number[];
+  /** The indexes in `characters` at which a word may start or end. */
+  boundaries: Set<number>;
+  hasPrice: boolean;
+}
+
+/** Latin words split at a change of case, numbers, other words, and single CJK characters. */
+const WORD = /[a-z]+|\d+|[\u0370-\u1fff]+|[\u3040-\ud7ff]/g;
+const CASE_CHANGE = /[a-z](?=[A-Z])/g;
+/** A phrase this long also matches as the first part of a compound word. */
+const MIN_PREFIX_LENGTH = 8;
+/** A shorter phrase with a confused character is often a different word: MALL and NAIL. */
+const MIN_UNAMBIGUOUS_LENGTH = 5;
+const MISSPELLED_LENGTHS = { min: 4, max: 16 };
+
+function compactRow({ text, foldedText }: Row): CompactText {
+  const caseChanges = new Set([...text.matchAll(CASE_CHANGE)].map(({ index }) => index + 1));
+  const offsets: number[] = [];
+  const boundaries = new Set([0]);
+  let characters = '';
+  for (const { 0: word, index } of foldedText.matchAll(WORD)) {
+    for (let offset = index; offset < index + word.length; offset += 1) {
+      if (caseChanges.has(offset)) boundaries.add(offsets.length);
+      offsets.push(offset);
+    }
+    characters += word;
+    boundaries.add(characters.length);
+  }
+  return { characters, offsets, boundaries, hasPrice: /[.,] ?\d\d(?!\d)/.test(foldedText) };
+}
+
+function isPlausibleSlip(printed: string, { key, concept }: Phrase, hasPrice: boolean): boolean {
+  if (leven(printed, key) > key.length / 2.5) return false;
+  if (key.length >= MIN_UNAMBIGUOUS_LENGTH || /^[a-z]+\d[a-z]*$/.test(printed)) return true;
+  return concept === 'tax' ? hasPrice || key.length > 3 : hasPrice && key.length > 3;
+}
+
+/** The phrases that start at `start` and have the shapes of the printed characters, longest first. */
+function matchShapes(text: CompactText, start: number): PhraseMatch[] {
+  const matches: PhraseMatch[] = [];
+  let node: TrieNode | undefined = getVocabulary().trie;
+  for (let end = start + 1; end <= text.characters.length; end += 1) {
+    node = node.children.get(getShape(text.characters.charAt(end - 1)));
+    if (!node) break;
+    if (node.phrases.length === 0) continue;
+    const printed = text.characters.slice(start, end);
+    const isExact = node.phrases.some(({ key }) => key === printed);
+    const phrases = node.phrases.filter((phrase) =>
+      isExact ? phrase.key === printed : isPlausibleSlip(printed, phrase, text.hasPrice),
+    );
+    const isApproximate = !isExact && printed.length < MIN_UNAMBIGUOUS_LENGTH;
+    if (phrases.length > 0) matches.unshift({ start, end, phrases, isApproximate });
+  }
+  return matches;
+}
+
+/** Whether `match` is a whole word, starts a compound, or is glued to another phrase: TOTALDUE. */
+function isComplete(text: CompactText, { start, end, isApproximate }: PhraseMatch): boolean {
+  if (text.boundaries.has(end) || end - start >= MIN_PREFIX_LENGTH) return true;
+  if (isApproximate || end - start < 3) return false;
+  return matchShapes(text, end).some(
+    (next) => !next.isApproximate && next.end - end >= 3 && text.boundaries.has(next.end),
+  );
+}
+
+/** The longest run of words from `start` to beyond `minEnd` that is one edit from a phrase. */
+function matchMisspelling(text: CompactText, start: number, minEnd: number): PhraseMatch | null {
+  const { phrasesByDeletion } = getVocabulary();
+  // Without a price beside it, a short word is more likely part of a name than a misread label.
+  const minLength = MISSPELLED_LENGTHS.min + (text.hasPrice ? 0 : 2);
+  for (let end = start + MISSPELLED_LENGTHS.max; end > minEnd; end -= 1) {
+    if (end - start < minLength || !text.boundaries.has(end)) continue;
+    const printed = text.characters.slice(start, end);
+    if (/\d\d|\d$/.test(printed)) continue;
+    const phrases = listDeletions(printed)
+      .flatMap((deletion) => phrasesByDeletion.get(deletion) ?? [])
+      .filter(({ key }) => leven(printed, key) === 1);
+    const closestPhrases = phrases.filter(({ key }) => key === phrases[0]?.key);
+    if (phrases.length > 0) return { start, end, phrases: closestPhrases, isApproximate: true };
+  }
+  return null;
+}
+
+function matchAt(text: CompactText, start: number): PhraseMatch | null {
+  const match = matchShapes(text, start).find((option) => isComplete(text, option)) ?? null;
+  if (match && match.end - start >= MIN_UNAMBIGUOUS_LENGTH - 1) return match;
+  const startsBeforePhrase =
+    text.boundaries.has(start + 1) &&
+    matchShapes(text, start + 1).some((next) => next.end - start > 4 && isComplete(text, next));
+  return (startsBeforePhrase ? null : matchMisspelling(text, start, match?.end ?? start)) ?? match;
+}
+
+/** Finds the phrases of all languages in `row`, from left to right, without overlaps. */
+export function matchPhrases(row: Row): PhraseMatch[] {
+  const text = compactRow(row);
+  const matches: PhraseMatch[] = [];
+  let previousEnd = 0;
+  for (let index = 0; index < text.characters.length; index = Math.max(index + 1, previousEnd)) {
+    const match = index === previousEnd || text.boundaries.has(index) ? matchAt(text, index) : null;
+    if (!match) continue;
+    previousEnd = match.end;
+    const start = text.offsets[match.start] ?? 0;
+    matches.push({ ...match, start, end: (text.offsets[match.end - 1] ?? start) + 1 });
+  }
+  return matches;
+}

@@ -1,0 +1,62 @@
+import { getCurrencyExponent } from '../../../model/currency';
+import type { Span } from '../layout/row';
+import { findAmounts, type AmountToken } from './amounts';
+import { findDates, type DateToken } from './dates';
+import type { KeywordRow } from './keywords';
+
+export interface TokenRow extends KeywordRow {
+  /** The position among the rows of all pages. */
+  index: number;
+  dates: DateToken[];
+  hasTime: boolean;
+  /** Printed percentages: 7.5 for `7,5 %`. */
+  rates: number[];
+  amounts: AmountToken[];
+}
+
+const DIGIT_BY_LETTER: Record<string, string> = { o: '0', l: '1', i: '1', s: '5', b: '8', z: '2' };
+/** Letters inside a number (`1O.5O`), in its decimals (`3.2S`) or at its start (`O.47`). */
+const MISREAD_DIGITS =
+  /(?<=\d[.,/-]?)[oli]{1,2}(?=[.,/-]?\d)|(?<=[\do][.,])[\dolisb]{2}(?![a-z\d.])|(?<=^|[^a-z]|rm)[olibz](?=\d*[.,/]\d\d)/g;
+const TIME = /(?<![\d.,])(?:[01]?\d|2[0-3]) ?: ?[0-5]\d(?::[0-5]\d)?(?![.,]?\d)/g;
+const RATE = /(?<!\d)(\d{1,2}(?:[.,] ?\d{0,4})?)\s?%/g;
+
+function repairDigits(foldedText: string): string {
+  return foldedText.replace(MISREAD_DIGITS, (letters) =>
+    letters.replace(/[a-z]/g, (letter) => DIGIT_BY_LETTER[letter] ?? letter),
+  );
+}
+
+function maskText(text: string): string {
+  return '~'.repeat(text.length);
+}
+
+function maskSpan(text: string, { start, end }: Span): string {
+  return text.slice(0, start) + maskText(text.slice(start, end)) + text.slice(end);
+}
+
+function tokenizeRow(row: KeywordRow, index: number, exponent: number): TokenRow {
+  if (!/\d/.test(row.foldedText)) {
+    return { ...row, index, dates: [], hasTime: false, rates: [], amounts: [] };
+  }
+  const text = repairDigits(row.foldedText);
+  const dates = findDates(text);
+  const textWithoutDates = dates.filter((date) => !date.isDamaged).reduce(maskSpan, text);
+  const textWithoutTimes = textWithoutDates.replace(TIME, maskText);
+  const rates = [...textWithoutTimes.matchAll(RATE)].map((match) =>
+    parseFloat(match[0].replace(/[.,] ?/, '.')),
+  );
+  const amounts = findAmounts(textWithoutTimes.replace(RATE, maskText), exponent);
+  return { ...row, index, dates, hasTime: textWithoutTimes !== textWithoutDates, rates, amounts };
+}
+
+/** Finds the dates, times, percentages and amounts of each row. Amounts are in `currency`. */
+export function tokenizeRows(rows: KeywordRow[], currency: string): TokenRow[] {
+  const exponent = getCurrencyExponent(currency);
+  return rows.map((row, index) => tokenizeRow(row, index, exponent));
+}
+
+/** The amounts of `row` that are written as money. */
+export function getPrices(row: TokenRow): AmountToken[] {
+  return row.amounts.filter(({ form }) => form === 'exact');
+}

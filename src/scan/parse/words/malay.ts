@@ -1,0 +1,38 @@
+import type { WordList } from './word-list';
+
+/** Malay, with the Indonesian spellings. */
+export const malay: WordList = {
+  phrases: {
+    total: 'jumlah',
+    finalTotal: 'jumlah besar, jumlah keseluruhan, jumlah bersih',
+    due: 'perlu dibayar, perlu bayar',
+    amount: 'amaun',
+    subtotal: 'jumlah kecil, subjumlah',
+    tax: 'cukai, cbp, pajak, ppn',
+    including: 'termasuk, selepas',
+    excluding: 'tidak termasuk, sebelum, tanpa',
+    fee: 'caj perkhidmatan',
+    discount: 'diskaun, diskon, potongan, penjimatan',
+    rounding: 'pembundaran, pelarasan, penggenapan, pembulatan',
+    itemCount: 'kuantiti, barang',
+    paid: 'bayar, bayaran, dibayar, diterima',
+    cash: 'tunai',
+    card: 'kad, kad kredit, kartu',
+    change: 'baki, kembali, kembalian',
+    refund: 'bayaran balik, nota kredit',
+    date: 'tarikh, tanggal',
+    deadline: 'tarikh luput, sah sehingga, jatuh tempo',
+    title: 'resit, invois, invois cukai, struk',
+    metadata: 'juruwang, kasir, meja, masa',
+    itemColumn: 'harga, perkara, kuantiti',
+    greeting: 'terima kasih, selamat datang, sila',
+    storeIntro: 'selamat datang ke, dimiliki oleh',
+    legalSuffix: 'sdn bhd, bhd, berhad, sb, plt, tbk',
+    businessType: 'restoran, kedai, pasaraya, pasar, perniagaan, syarikat, farmasi, toko',
+    street: `jalan, jln, lorong, taman, tmn, persiaran, lebuh, lebuhraya, bandar, kampung, kawasan,
+      seksyen, lot, tingkat, wisma`,
+    country: 'malaysia, indonesia',
+  },
+  months: `januari, februari, mac maret, april, mei, juni, julai juli, ogos agustus, september,
+    oktober, november, disember desember`,
+};

@@ -1,4 +1,4 @@
-import { validateReceiptForm } from './receipt-form';
+import { parseFormValues } from './receipt-form';
 
 const VALID_VALUES = {
   store: ' Oak Hardware ',
@@ -13,7 +13,7 @@ const VALID_VALUES = {
 
 function validateChanges(changes, status = 'reviewed') {
   const context = { status, dateFormat: 'dmy', today: '2027-01-07' };
-  return validateReceiptForm({ ...VALID_VALUES, ...changes }, context);
+  return parseFormValues({ ...VALID_VALUES, ...changes }, context);
 }
 
 test('converts typed values to stored fields', () => {

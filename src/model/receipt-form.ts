@@ -24,7 +24,21 @@ export interface ReceiptFormValues {
   note: string;
 }
 
-export type ReceiptFormErrors = Partial<Record<keyof ReceiptFormValues, string>>;
+export type FormFieldName = keyof ReceiptFormValues;
+
+/** In the order of the form. */
+export const FIELD_LABELS: Record<FormFieldName, string> = {
+  store: 'Store',
+  date: 'Date',
+  total: 'Total',
+  tax: 'Tax',
+  currency: 'Currency',
+  categoryId: 'Category',
+  paymentMethod: 'Payment method',
+  note: 'Note',
+};
+
+export const FORM_FIELD_NAMES = Object.keys(FIELD_LABELS) as FormFieldName[];
 
 interface ValidationContext {
   /** The status that the receipt is being saved with. */
@@ -33,8 +47,11 @@ interface ValidationContext {
   today: Day;
 }
 
-type ValidationResult =
-  { isValid: true; fields: ReceiptFields } | { isValid: false; errors: ReceiptFormErrors };
+interface ParsedForm {
+  /** A value that could not be parsed is empty here. Store `fields` only if `errors` is empty. */
+  fields: ReceiptFields;
+  errors: Partial<Record<FormFieldName, string>>;
+}
 
 function parseText(input: string, maxLength: number): ParseResult<string> {
   // SQLite's text functions stop at NUL, which can arrive in pasted text.
@@ -74,12 +91,9 @@ function parseTotal(values: ReceiptFormValues, status: ReceiptStatus): ParseResu
   return result;
 }
 
-export function validateReceiptForm(
-  values: ReceiptFormValues,
-  context: ValidationContext,
-): ValidationResult {
-  const errors: ReceiptFormErrors = {};
-  function collectValue<Value>(name: keyof ReceiptFormValues, result: ParseResult<Value>) {
+export function parseFormValues(values: ReceiptFormValues, context: ValidationContext): ParsedForm {
+  const errors: ParsedForm['errors'] = {};
+  function collectValue<Value>(name: FormFieldName, result: ParseResult<Value>) {
     if (result.isValid) return result.value;
     errors[name] = result.message;
     return null;
@@ -101,7 +115,7 @@ export function validateReceiptForm(
   }
   if (!isCurrencyCode(values.currency)) errors.currency = 'Choose a currency';
 
-  return Object.keys(errors).length > 0 ? { isValid: false, errors } : { isValid: true, fields };
+  return { fields, errors };
 }
 
 export function createFormValues(fields: ReceiptFields, dateFormat: DateFormat): ReceiptFormValues {

@@ -15,10 +15,9 @@ export interface FieldProps {
   error?: string;
 }
 
-function FieldFrame(props: PropsWithChildren<FieldProps & { isFocused?: boolean }>) {
-  const { label, marker, warning, error, isFocused, children } = props;
-  const palette = usePalette();
-  const restingColor = isFocused ? palette.pen : palette.outline;
+/** Puts the label and marker above `children`, and the error or warning beneath. */
+export function FieldLayout(props: PropsWithChildren<FieldProps>) {
+  const { label, marker, warning, error, children } = props;
   const message = error ?? warning;
   return (
     <View style={styles.field}>
@@ -32,18 +31,7 @@ function FieldFrame(props: PropsWithChildren<FieldProps & { isFocused?: boolean 
           </Text>
         )}
       </View>
-      <View
-        style={[
-          styles.box,
-          isFocused && styles.focusedBox,
-          {
-            backgroundColor: warning ? palette.highlight : palette.paper,
-            borderColor: error ? palette.danger : restingColor,
-          },
-        ]}
-      >
-        {children}
-      </View>
+      {children}
       {message !== undefined && (
         <Text
           role={error ? 'alert' : undefined}
@@ -55,6 +43,21 @@ function FieldFrame(props: PropsWithChildren<FieldProps & { isFocused?: boolean 
         </Text>
       )}
     </View>
+  );
+}
+
+function FieldFrame(props: PropsWithChildren<FieldProps & { isFocused?: boolean }>) {
+  const { isFocused, children, ...fieldProps } = props;
+  const palette = usePalette();
+  const restingColor = isFocused ? palette.pen : palette.outline;
+  const colors = {
+    backgroundColor: fieldProps.warning ? palette.highlight : palette.paper,
+    borderColor: fieldProps.error ? palette.danger : restingColor,
+  };
+  return (
+    <FieldLayout {...fieldProps}>
+      <View style={[styles.box, isFocused && styles.focusedBox, colors]}>{children}</View>
+    </FieldLayout>
   );
 }
 

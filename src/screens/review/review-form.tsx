@@ -1,111 +1,107 @@
-import { useForm } from '@tanstack/react-form';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
-import { getLocalDay } from '../../model/day';
-import { getUserMessage } from '../../model/errors';
-import type { Receipt, ReceiptStatus } from '../../model/receipt';
-import {
-  createFormValues,
-  validateReceiptForm,
-  type ReceiptFormErrors,
-} from '../../model/receipt-form';
-import type { ReceiptImage } from '../../model/receipt-image';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReceiptStatus } from '../../model/receipt';
+import { getReviewNotice } from '../../model/review-notice';
+import { markDuplicatesKept } from '../../storage/duplicates';
 import { Banner } from '../../ui/banner';
-import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
-import { Button } from '../../ui/button';
-import { TextField } from '../../ui/field';
-import { Screen } from '../../ui/screen';
-import { showToast } from '../../ui/toast';
+import { deleteReceipts } from '../../workflows/delete-receipts';
+import type { Review } from '../../workflows/review/load-review';
 import { saveReceipt } from '../../workflows/save-receipt';
-import { useInvalidateQueries, useSettings } from '../shared/queries';
+import { useInvalidateQueries } from '../shared/queries';
 import { useServices } from '../shared/services';
+import { useAction } from '../shared/use-action';
+import { DiscardGuard } from './discard-guard';
+import { DuplicateWarning } from './duplicate-warning';
+import { HeaderActions } from './header-actions';
+import { ReviewFields } from './review-fields';
+import { ReviewPages } from './review-pages';
+import { SaveBar } from './save-bar';
+import { useActiveField } from './use-active-field';
+import { useFieldScroll } from './use-field-scroll';
+import { useReceiptForm } from './use-receipt-form';
 
-const TEXT_FIELDS = [
-  { name: 'store', label: 'Store', inputMode: 'text' },
-  { name: 'date', label: 'Date', inputMode: 'text' },
-  { name: 'total', label: 'Total', inputMode: 'decimal' },
-  { name: 'tax', label: 'Tax', inputMode: 'decimal' },
-  { name: 'currency', label: 'Currency', inputMode: 'text' },
-] as const;
+export type ReviewOutcome = ReceiptStatus | 'deleted';
 
-interface ReviewFormProps {
-  receipt: Receipt;
-  images: ReceiptImage[];
-  bannerMessage?: string;
-  onSaved: () => void;
+export interface ReviewFormProps {
+  review: Review;
+  /** Called after Save, Delete or Skip. It must invalidate the receipt queries and leave the form. */
+  onFinish: (outcome: ReviewOutcome) => Promise<void>;
+  isInQueue?: boolean;
 }
 
-export function ReviewForm({ receipt, images, bannerMessage, onSaved }: ReviewFormProps) {
+export function ReviewForm({ review, onFinish, isInQueue = false }: ReviewFormProps) {
+  const { receipt } = review;
   const services = useServices();
-  const { dateFormat } = useSettings();
+  const insets = useSafeAreaInsets();
   const invalidateQueries = useInvalidateQueries();
-  const [errors, setErrors] = useState<ReceiptFormErrors>({});
-  const form = useForm({ defaultValues: createFormValues(receipt, dateFormat) });
-  const save = useMutation({
-    mutationFn: (editedReceipt: Receipt) => saveReceipt(services, editedReceipt),
-    onSuccess: async () => {
-      await invalidateQueries('receipts');
-      showToast('Saved');
-      onSaved();
-    },
-    onError: (error) => showToast(getUserMessage(error, "Couldn't save"), 'error'),
-  });
+  const receiptForm = useReceiptForm(review);
+  const activeField = useActiveField(receiptForm);
+  const fieldScroll = useFieldScroll();
+  const isFinishedRef = useRef(false);
+  const [isDuplicateKept, setIsDuplicateKept] = useState(receipt.isDuplicateKept);
+  const isStored = review.isEdited || !receipt.isManual;
+  const duplicate = isDuplicateKept ? null : receiptForm.duplicate;
+  const notice = getReviewNotice(review);
 
-  function submitForm(status: ReceiptStatus) {
-    const today = getLocalDay(services.system.getNow());
-    const result = validateReceiptForm(form.state.values, { status, dateFormat, today });
-    setErrors(result.isValid ? {} : result.errors);
-    if (!result.isValid) return;
-    const ocrFields = { ...receipt.ocrFields };
-    for (const { name } of TEXT_FIELDS) {
-      if (form.getFieldMeta(name)?.isDirty) delete ocrFields[name];
-    }
-    save.mutate({ ...receipt, ...result.fields, status, ocrFields });
+  async function finishReview(outcome: ReviewOutcome) {
+    if (isFinishedRef.current) return;
+    isFinishedRef.current = true;
+    await onFinish(outcome);
   }
 
+  const saveAction = useAction(async (status: ReceiptStatus) => {
+    if (isFinishedRef.current) return;
+    const invalidName = await receiptForm.findInvalidField(status);
+    if (invalidName) return fieldScroll.focusField(invalidName);
+    await saveReceipt(services, { ...receiptForm.buildReceipt(status), isDuplicateKept });
+    await finishReview(status);
+  }, "Couldn't save. Try again.");
+
+  const deleteAction = useAction(async () => {
+    if (isStored) await deleteReceipts(services, [receipt.id]);
+    await finishReview('deleted');
+  }, "Couldn't delete. Try again.");
+
+  const keepAction = useAction(async (otherId: string) => {
+    await markDuplicatesKept(services.db, [receipt.id, otherId]);
+    setIsDuplicateKept(true);
+    await invalidateQueries('receipts');
+  }, "Couldn't save your choice. Try again.");
+
   return (
-    <Screen
-      actions={
-        <>
-          <Button label="Save as draft" variant="text" onPress={() => submitForm('draft')} />
-          <Button
-            label="Save"
-            isBusy={save.isPending}
-            onPress={() => submitForm('reviewed')}
-            style={MAIN_ACTION_STYLE}
-          />
-        </>
-      }
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      // The keyboard may cover the part of the bar that only pads the safe area.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
     >
-      {images.map((image) => (
-        <Image
-          key={image.id}
-          aria-label={`Page ${image.pageIndex + 1}`}
-          source={{ uri: services.files.getUri(image.filePath) }}
-          resizeMode="contain"
-          style={styles.page}
+      <ReviewPages review={review} receiptForm={receiptForm} activeField={activeField} />
+      <ReviewFields receiptForm={receiptForm} activeField={activeField} fieldScroll={fieldScroll}>
+        {duplicate ? (
+          <DuplicateWarning
+            duplicate={duplicate}
+            getCurrentReceipt={() => receiptForm.buildReceipt('draft')}
+            onKeep={() => keepAction.run(duplicate.receipt.id)}
+            onDiscard={() => deleteAction.run()}
+          />
+        ) : (
+          notice && <Banner {...notice} />
+        )}
+      </ReviewFields>
+      <SaveBar isInQueue={isInQueue} onSave={saveAction.run} />
+      {isStored && (
+        <HeaderActions
+          hasChanges={receiptForm.hasChanges}
+          onDelete={() => deleteAction.run()}
+          onSkip={isInQueue ? () => void finishReview('draft') : undefined}
         />
-      ))}
-      {bannerMessage !== undefined && <Banner message={bannerMessage} />}
-      {TEXT_FIELDS.map(({ name, label, inputMode }) => (
-        <form.Field key={name} name={name}>
-          {({ state, handleChange }) => (
-            <TextField
-              label={label}
-              inputMode={inputMode}
-              marker={
-                name in receipt.ocrFields && !state.meta.isDirty ? 'read from scan' : undefined
-              }
-              error={errors[name]}
-              value={state.value}
-              onChangeText={handleChange}
-            />
-          )}
-        </form.Field>
-      ))}
-    </Screen>
+      )}
+      <DiscardGuard receiptForm={receiptForm} isStored={isStored} isFinishedRef={isFinishedRef} />
+    </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({ page: { height: 220 } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,44 +1,35 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { getLocalDay } from '../../model/day';
-import { isUnreadable } from '../../model/reading';
-import { createEmptyDraft } from '../../model/receipt';
-import { getReceiptQuery, useSettings } from '../shared/queries';
+import { showToast } from '../../ui/toast';
+import { createManualReview } from '../../workflows/review/load-review';
+import { useInvalidateQueries, useSettings } from '../shared/queries';
 import type { ScreenProps } from '../shared/routes';
 import { useServices } from '../shared/services';
-import { ReviewForm } from './review-form';
+import { ReviewForm, type ReviewFormProps, type ReviewOutcome } from './review-form';
+import { StoredReview } from './stored-review';
 
-function ManualReview({ onSaved }: { onSaved: () => void }) {
+const CONFIRMATIONS: Record<ReviewOutcome, string> = {
+  reviewed: 'Saved',
+  draft: 'Saved as draft',
+  deleted: 'Deleted',
+};
+
+function ManualReview({ onFinish }: Pick<ReviewFormProps, 'onFinish'>) {
   const { system } = useServices();
   const { defaultCurrency } = useSettings();
-  const [receipt] = useState(() => ({
-    ...createEmptyDraft(system.createId(), defaultCurrency, system.getNow()),
-    date: getLocalDay(system.getNow()),
-    isManual: true,
-  }));
-  return <ReviewForm receipt={receipt} images={[]} onSaved={onSaved} />;
-}
-
-function StoredReview({ receiptId, onSaved }: { receiptId: string; onSaved: () => void }) {
-  const { db, system } = useServices();
-  const { data } = useQuery(getReceiptQuery(db, receiptId));
-  if (!data) return null;
-  const { receipt, images, reading } = data;
-  if (!reading || !isUnreadable(reading) || receipt.date !== null) {
-    return <ReviewForm receipt={receipt} images={images} onSaved={onSaved} />;
-  }
-  return (
-    <ReviewForm
-      receipt={{ ...receipt, date: getLocalDay(system.getNow()) }}
-      images={images}
-      bannerMessage="Couldn't read this receipt — enter details"
-      onSaved={onSaved}
-    />
-  );
+  const [review] = useState(() => createManualReview(system, defaultCurrency));
+  return <ReviewForm review={review} onFinish={onFinish} />;
 }
 
 export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
   const { receiptId } = route.params;
-  if (receiptId === undefined) return <ManualReview onSaved={navigation.goBack} />;
-  return <StoredReview receiptId={receiptId} onSaved={navigation.goBack} />;
+  const invalidateQueries = useInvalidateQueries();
+
+  async function leaveScreen(outcome: ReviewOutcome) {
+    navigation.goBack();
+    showToast(CONFIRMATIONS[outcome]);
+    await invalidateQueries('receipts');
+  }
+
+  if (receiptId === undefined) return <ManualReview onFinish={leaveScreen} />;
+  return <StoredReview key={receiptId} receiptId={receiptId} onFinish={leaveScreen} />;
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { EARLIEST_DAY, getLocalDay, getYear, type Day } from '../../model/day';
 import { Sheet } from '../../ui/sheet';
+import { SPACING } from '../../ui/theme';
 import { useSettings } from './queries';
 import { useServices } from './services';
 
@@ -42,4 +43,6 @@ export function CalendarSheet({ title, selectedDay, onSelect, onClose }: Calenda
   );
 }
 
-const styles = StyleSheet.create({ calendar: { flexShrink: 1, height: 420 } });
+const styles = StyleSheet.create({
+  calendar: { flexShrink: 1, height: 420, marginHorizontal: SPACING.xs },
+});

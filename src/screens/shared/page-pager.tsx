@@ -38,7 +38,10 @@ function ControlGroup({ style, children }: PropsWithChildren<{ style: ViewStyle 
   );
 }
 
-/** Shows one page at a time. `children` are extra buttons for the top right corner. */
+/**
+ * Shows one page at a time. `children` are extra buttons. They and the zoom buttons sit on the left,
+ * where they cover no amounts.
+ */
 export function PagePager(props: PropsWithChildren<PagePagerProps>) {
   const { images, pageIndex, onPageIndexChange, hasControls = true, children } = props;
   const palette = usePalette();
@@ -76,12 +79,12 @@ export function PagePager(props: PropsWithChildren<PagePagerProps>) {
       )}
       {hasControls && images.length > 1 && (
         <>
-          <ControlGroup style={styles.topLeft}>
+          <ControlGroup style={styles.topRight}>
             <Text aria-live="polite" variant="caption" isAmount style={styles.pageNumber}>
               Page {pageIndex + 1} of {images.length}
             </Text>
           </ControlGroup>
-          <ControlGroup style={styles.bottomLeft}>
+          <ControlGroup style={styles.bottomRight}>
             <IconButton
               icon="chevron-left"
               label="Previous page"
@@ -97,9 +100,9 @@ export function PagePager(props: PropsWithChildren<PagePagerProps>) {
           </ControlGroup>
         </>
       )}
-      {hasControls && children && <ControlGroup style={styles.topRight}>{children}</ControlGroup>}
+      {hasControls && children && <ControlGroup style={styles.topLeft}>{children}</ControlGroup>}
       {hasControls && (
-        <ControlGroup style={styles.bottomRight}>
+        <ControlGroup style={styles.bottomLeft}>
           <IconButton
             icon="magnify-minus-outline"
             label="Zoom out"

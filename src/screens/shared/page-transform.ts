@@ -1,7 +1,7 @@
 import type { Frame, Point, Size } from '../../model/geometry';
 
 /** The on-screen height at which a printed line is comfortable to read. */
-const READABLE_LINE_HEIGHT = 22;
+const READABLE_LINE_HEIGHT = 18;
 /** The largest fraction of the viewport that a focused frame may fill. */
 const MAX_FRAME_FRACTION = 0.92;
 

@@ -51,6 +51,7 @@ export function ZoomablePage(props: ZoomablePageProps) {
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [isMissing, setIsMissing] = useState(false);
   const [measuredPage, setMeasuredPage] = useState<Size | null>(null);
+  const isPressable = onPress !== undefined;
   const page = fitPage(image, viewport);
 
   useImperativeHandle(ref, () => ({
@@ -61,12 +62,17 @@ export function ZoomablePage(props: ZoomablePageProps) {
     if (!measuredPage) return;
     // ResumableZoom clamps to its own measurements, which reach the UI thread a frame after layout.
     const requestId = requestAnimationFrame(() => {
-      if (!focusedFrame) return zoomRef.current?.reset();
-      const transform = computeFocusTransform(focusedFrame, measuredPage, viewport);
-      zoomRef.current?.setTransformState(transform);
+      const zoom = zoomRef.current;
+      const fullWidthScale = viewport.width / measuredPage.width;
+      if (focusedFrame) {
+        zoom?.setTransformState(computeFocusTransform(focusedFrame, measuredPage, viewport));
+      } else if (isPressable) {
+        // Lines are too small to read or press until the page fills the viewport's width.
+        zoom?.setTransformState({ ...zoom.getState(), scale: fullWidthScale });
+      }
     });
     return () => cancelAnimationFrame(requestId);
-  }, [focusedFrame, measuredPage, viewport]);
+  }, [focusedFrame, isPressable, measuredPage, viewport]);
 
   function handleSwipe(direction: SwipeDirection) {
     'worklet';

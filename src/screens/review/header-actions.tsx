@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { IconButton } from '../../ui/icon-button';
+import type { AppNavigation } from '../shared/routes';
+import { DiscardDialog } from './discard-guard';
+
+interface HeaderActionsProps {
+  hasChanges: () => boolean;
+  onDelete: () => void;
+  onSkip?: () => void;
+}
+
+/** Puts Delete, and Skip in a queue, into the header, and asks before either loses anything. */
+export function HeaderActions({ hasChanges, onDelete, onSkip }: HeaderActionsProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const [openDialog, setOpenDialog] = useState<'delete' | 'skip' | null>(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <View style={styles.actions}>
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete"
+            onPress={() => setOpenDialog('delete')}
+          />
+          {onSkip && (
+            <Button
+              label="Skip"
+              variant="text"
+              onPress={() => (hasChanges() ? setOpenDialog('skip') : onSkip())}
+            />
+          )}
+        </View>
+      ),
+    });
+  }, [navigation, hasChanges, onSkip]);
+
+  if (openDialog === 'skip' && onSkip) {
+    return <DiscardDialog isStored onConfirm={onSkip} onCancel={closeDialog} />;
+  }
+  if (openDialog !== 'delete') return null;
+  return (
+    <ConfirmDialog
+      title="Delete this receipt?"
+      message="Its photos are deleted too. This can't be undone."
+      confirmLabel="Delete"
+      isDestructive
+      onConfirm={() => {
+        closeDialog();
+        onDelete();
+      }}
+      onCancel={closeDialog}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ actions: { alignItems: 'center', flexDirection: 'row' } });

@@ -1,0 +1,43 @@
+import { formatDay, getLocalDay } from '../../model/day';
+import type { ScannedFieldName } from '../../model/field-candidates';
+import type { Point } from '../../model/geometry';
+import { formatDecimal } from '../../model/money';
+import type { Candidate } from '../../model/reading';
+import type { ReceiptImage } from '../../model/receipt-image';
+import { listTappedLines } from '../../model/tapped-lines';
+import { readLineValue } from '../../scan/parse/read-line';
+import { getPageText } from '../../storage/scans';
+import { getSettings } from '../../storage/settings';
+import type { Services } from '../services';
+
+interface PageTap {
+  image: ReceiptImage;
+  /** In fractions of the page's size. */
+  point: Point;
+  /** The field to fill. */
+  name: ScannedFieldName;
+  /** The form's currency, which decides how many decimals an amount has. */
+  currency: string;
+}
+
+/** Resolves to the form's text for the tapped row, or null when the row has no such value. */
+export async function readTappedValue(
+  { db, system }: Pick<Services, 'db' | 'system'>,
+  { image, point, name, currency }: PageTap,
+): Promise<Candidate<string> | null> {
+  const pageText = await getPageText(db, image.id);
+  if (!pageText) return null;
+  const { dateFormat } = await getSettings(db);
+  const context = { dateFormat, defaultCurrency: currency, today: getLocalDay(system.getNow()) };
+
+  function formatValue(value: string | number): string {
+    if (typeof value === 'number') return formatDecimal(value, currency);
+    return name === 'date' ? formatDay(value, dateFormat) : value;
+  }
+
+  for (const source of listTappedLines(pageText, image.pageIndex, point)) {
+    const value = readLineValue(name, source.text, context);
+    if (value !== null) return { value: formatValue(value), source };
+  }
+  return null;
+}

@@ -11,6 +11,7 @@ import { IncomingFilesListener } from './screens/imports/incoming-files-listener
 import { ListScreen } from './screens/list/list-screen';
 import { ScreenErrorBoundary } from './screens/recovery/screen-error-boundary';
 import { RestoreScreen } from './screens/restore/restore-screen';
+import { ReviewQueueScreen } from './screens/review/review-queue-screen';
 import { ReviewScreen } from './screens/review/review-screen';
 import { SettingsScreen } from './screens/settings/settings-screen';
 import { useCategories, useSettings } from './screens/shared/queries';
@@ -48,6 +49,7 @@ export function Navigator({ linking }: { linking?: LinkingOptions<RouteParams> }
         />
         <Stack.Screen name="Import" component={ImportScreen} options={{ title: 'Add a file' }} />
         <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} options={{ title: '' }} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -27,8 +27,8 @@ export async function readTappedValue(
 ): Promise<Candidate<string> | null> {
   const pageText = await getPageText(db, image.id);
   if (!pageText) return null;
-  const { dateFormat } = await getSettings(db);
-  const context = { dateFormat, defaultCurrency: currency, today: getLocalDay(system.getNow()) };
+  const { dateFormat, defaultCurrency } = await getSettings(db);
+  const context = { dateFormat, defaultCurrency, currency, today: getLocalDay(system.getNow()) };
 
   function formatValue(value: string | number): string {
     if (typeof value === 'number') return formatDecimal(value, currency);

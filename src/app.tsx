@@ -11,6 +11,7 @@ import type { Ports } from './ports/ports';
 import { ServicesProvider } from './screens/recovery/services-provider';
 import { createQueryClient } from './screens/shared/query-client';
 import type { RouteParams } from './screens/shared/routes';
+import { PAPER_SETTINGS } from './ui/paper-settings';
 import { useAppTheme } from './ui/theme';
 import { ToastHost } from './ui/toast';
 
@@ -27,7 +28,7 @@ export function App({ ports, linking }: AppProps) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
-            <PaperProvider theme={paperTheme}>
+            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
               <StatusBar />
               <ServicesProvider ports={ports}>
                 <Portal.Host>

@@ -16,6 +16,7 @@ import { ReviewScreen } from './screens/review/review-screen';
 import { SettingsScreen } from './screens/settings/settings-screen';
 import { useCategories, useSettings } from './screens/shared/queries';
 import type { RouteParams } from './screens/shared/routes';
+import { SummaryScreen } from './screens/summary/summary-screen';
 import { useAppTheme } from './ui/theme';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -51,6 +52,7 @@ export function Navigator({ linking }: { linking?: LinkingOptions<RouteParams> }
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} options={{ title: '' }} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />

@@ -1,23 +1,48 @@
 import { rename } from 'node:fs/promises';
 import path from 'node:path';
 import { listFilesRecursively } from '../../dev/stand-ins/archiver';
+import { FaultInjector, FAULTS } from '../../test/crash/fault-injector';
+import { seedAttachment } from '../../test/fixtures/attachments';
+import { unzipEntries } from '../../test/fixtures/zip-entries';
+import { listStrayFiles, snapshotLibrary } from '../../test/fixtures/library-snapshot';
 import { createPickedFile, encodeBlankPhoto } from '../../test/fixtures/photos';
 import { createTestDatabase } from '../../test/stand-ins/database';
 import { createTemporaryDirectory } from '../../test/stand-ins/files';
+import { recordSharedFiles } from '../../test/stand-ins/sharing';
 import { createTestPorts } from '../../test/stand-ins/test-ports';
+import { deleteUnreadableData } from './delete-all-data';
 import { deleteReceipts } from './delete-receipts';
 import { addPage } from './pages/add-page';
-import { startApp } from './start-app';
+import { shareStoredImages } from './share-stored-images';
+import { openApp, startApp } from './start-app';
 
-async function installWithOnePage() {
-  const rootDirectory = createTemporaryDirectory();
-  const ports = await createTestPorts({}, rootDirectory);
-  const photo = createPickedFile(encodeBlankPhoto(ports.skia));
-  return { rootDirectory, ports, page: await addPage(await startApp(ports), null, photo) };
+let rootDirectory;
+let ports;
+let page;
+
+beforeEach(async () => {
+  rootDirectory = createTemporaryDirectory();
+  ports = await createTestPorts({}, rootDirectory);
+  page = await addPage(await startApp(ports), null, createPickedFile(encodeBlankPhoto(ports.skia)));
+});
+
+async function createNewerDatabase() {
+  await ports.database.execute('PRAGMA user_version = 1000');
+  return ports.database;
+}
+
+/** Sets the cell count of each index of `receiptImages` to zero, which no query reports. */
+async function createDatabaseWithEmptiedIndexes() {
+  const indexes = await ports.database.execute(
+    `SELECT (rootpage - 1) * page_size AS pageOffset FROM sqlite_schema, pragma_page_size
+     WHERE type = 'index' AND tbl_name = 'receiptImages'`,
+  );
+  const fileBytes = ports.database.exportBytes();
+  for (const { pageOffset } of indexes) fileBytes.fill(0, pageOffset + 3, pageOffset + 5);
+  return createTestDatabase(fileBytes);
 }
 
 test("an image is readable and deletable after the app's directory has moved", async () => {
-  const { rootDirectory, ports, page } = await installWithOnePage();
   const movedDirectory = path.join(createTemporaryDirectory(), 'moved');
   await rename(rootDirectory, movedDirectory);
 
@@ -30,14 +55,90 @@ test("an image is readable and deletable after the app's directory has moved", a
   expect(await listFilesRecursively(services.files, '')).toEqual([]);
 });
 
-test.each([
-  ['missing', undefined, 'is missing'],
-  ['damaged', new Uint8Array(4096).fill(7), 'is damaged'],
-])('a %s database stops start-up and keeps the images', async (_, fileBytes, expectedMessage) => {
-  const { ports, page } = await installWithOnePage();
-  const database = await createTestDatabase(fileBytes);
+describe.each([
+  ['is missing', () => createTestDatabase(), 'is missing'],
+  ['is overwritten', () => createTestDatabase(new Uint8Array(4096).fill(7)), 'is damaged'],
+  [
+    'is truncated',
+    () => createTestDatabase(ports.database.exportBytes().slice(0, 8192)),
+    'is damaged',
+  ],
+  ['has lost index entries', createDatabaseWithEmptiedIndexes, 'is damaged'],
+  ['is newer than the app', createNewerDatabase, 'newer version'],
+])('when the database %s', (_, createDatabase, expectedMessage) => {
+  beforeEach(async () => {
+    ports.database = await createDatabase();
+  });
 
-  await expect(startApp({ ...ports, database })).rejects.toThrow(expectedMessage);
+  test('every start says so and keeps the images', async () => {
+    await expect(startApp(ports)).rejects.toThrow(expectedMessage);
+    await expect(startApp(ports)).rejects.toThrow(expectedMessage);
+    expect(await ports.files.getInfo(page.filePath)).toEqual({ byteCount: page.bytes });
+  });
 
-  expect(await ports.files.getInfo(page.filePath)).toEqual({ byteCount: page.bytes });
+  test('starting over gives an empty, working app', async () => {
+    await deleteUnreadableData(ports);
+    expect((await snapshotLibrary(await startApp(ports))).receipts).toEqual({});
+    expect(await listFilesRecursively(ports.files, '')).toEqual([]);
+  });
+});
+
+test('pages and PDFs, but no originals, can be saved out without a database', async () => {
+  await seedAttachment(await startApp(ports), page.receiptId, 'bill');
+  await ports.database.deleteFile();
+  const sharedFiles = recordSharedFiles(ports);
+
+  await shareStoredImages(ports);
+
+  const entries = await unzipEntries(sharedFiles[0].bytes);
+  expect([...entries.keys()]).toEqual([expect.stringMatching(/^attachments\//), page.filePath]);
+});
+
+test('the app starts on a full disk, and still removes orphaned files', async () => {
+  await ports.files.writeBytes('images/orphan.jpg', new Uint8Array(1));
+  const injector = new FaultInjector(ports);
+  injector.arm(FAULTS.fullDisk, 0);
+
+  expect(await listStrayFiles(await startApp(injector.ports))).toEqual([]);
+});
+
+test('picker leftovers are removed before the first screen', async () => {
+  ports.files.removePickerLeftovers = jest.fn();
+  await openApp(ports);
+  expect(ports.files.removePickerLeftovers).toHaveBeenCalled();
+});
+
+test('the app starts when picker leftovers cannot be removed', async () => {
+  ports.files.removePickerLeftovers = () => Promise.reject(new Error('EACCES'));
+  await expect(startApp(ports)).resolves.toHaveProperty('db');
+});
+
+test('no image directory is listed before the first screen', async () => {
+  const listNames = jest.spyOn(ports.files, 'listNames');
+  await openApp(ports);
+  expect(listNames.mock.calls).toEqual([['cache/outgoing']]);
+});
+
+test('the sweep looks every path up through an index', async () => {
+  const execute = jest.spyOn(ports.database, 'execute');
+  await startApp(ports);
+  const [sql, parameters] = execute.mock.calls.find(([text]) => text.includes('NOT EXISTS'));
+
+  const plan = await ports.database.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+
+  const scans = plan.map(({ detail }) => detail).filter((detail) => /SCAN|AUTOMATIC/.test(detail));
+  expect(scans).toEqual([expect.stringContaining('json_each')]);
+});
+
+test('the sweep keeps the files of a scan whose rows are not written yet', async () => {
+  const { services, removeOrphanedFiles } = await openApp(ports);
+  const { writeBytes } = ports.files;
+  ports.files.writeBytes = async (filePath, bytes) => {
+    await writeBytes(filePath, bytes);
+    if (filePath.startsWith('thumbnails/')) await removeOrphanedFiles();
+  };
+
+  const newPage = await addPage(services, null, createPickedFile(encodeBlankPhoto(ports.skia)));
+
+  expect(await ports.files.getInfo(newPage.filePath)).toEqual({ byteCount: newPage.bytes });
 });

@@ -3,7 +3,7 @@ import { StorageFullError } from '../../src/model/errors';
 import type { Database } from '../../src/ports/database';
 
 export interface TestDatabase extends Database {
-  /** Returns the database file and reopens it, which ends any transaction and resets pragmas. */
+  /** Returns the database file and reopens it, which resets pragmas. No transaction may be open. */
   exportBytes(): Uint8Array;
 }
 

@@ -47,10 +47,9 @@ export function BatchScreen({ navigation }: ScreenProps<'Batch'>) {
     returnToList();
   }
 
-  const collectPhotos = useAction((source: 'camera' | 'library') =>
-    source === 'camera' ? queue.runWhilePaused(shootUntilCancelled) : pickPhotos(),
-  );
-  const { error, isPending } = collectPhotos;
+  const picking = useAction(pickPhotos);
+  const shooting = useAction(() => queue.runWhilePaused(shootUntilCancelled));
+  const error = picking.error ?? shooting.error;
 
   return (
     <Screen
@@ -60,15 +59,15 @@ export function BatchScreen({ navigation }: ScreenProps<'Batch'>) {
             label="Take photos"
             icon="camera-outline"
             variant="outlined"
-            isDisabled={isPending}
-            onPress={() => collectPhotos.run('camera')}
+            isBusy={shooting.isPending}
+            onPress={() => shooting.run()}
             style={MAIN_ACTION_STYLE}
           />
           <Button
             label="Choose from Photos"
             icon="image-multiple-outline"
-            isBusy={isPending}
-            onPress={() => collectPhotos.run('library')}
+            isBusy={picking.isPending}
+            onPress={() => picking.run()}
             style={MAIN_ACTION_STYLE}
           />
         </>

@@ -1,14 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { getUserMessage } from '../../model/errors';
 import { DEFAULT_FAILURE_MESSAGE } from '../../model/pending-import';
-import { Banner } from '../../ui/banner';
 import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Spinner } from '../../ui/spinner';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { ImportAbortedError } from '../../workflows/imports/import-job';
 import { useInvalidateQueries } from '../shared/queries';
@@ -67,9 +68,17 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
         </>
       }
     >
-      <EmptyState icon="file-alert-outline" title="Couldn't add this file" message={fileName}>
-        <Banner tone="error" message={getUserMessage(error, DEFAULT_FAILURE_MESSAGE)} />
+      <EmptyState
+        icon="file-alert-outline"
+        title="Couldn't add this file"
+        message={getUserMessage(error, DEFAULT_FAILURE_MESSAGE)}
+      >
+        <Text variant="caption" color="inkSoft" style={styles.fileName}>
+          {fileName}
+        </Text>
       </EmptyState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fileName: { textAlign: 'center' } });

@@ -1,43 +1,35 @@
 import { unparse } from 'papaparse';
 import type { ExportRow } from '../model/export-row';
-import { formatDecimal } from '../model/money';
 import type { CsvSeparator } from '../model/settings';
-import { createImageNamer } from './file-names';
+import type { FileWriter } from '../ports/files';
+import { COLUMNS, createRecordFormatter } from './columns';
+import { processInBatches, type ReportProgress } from './progress';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const DELIMITERS: Record<CsvSeparator, string> = { comma: ',', semicolon: ';' };
-const COLUMN_NAMES = [
-  'date',
-  'store',
-  'category',
-  'total',
-  'tax',
-  'currency',
-  'payment_method',
-  'status',
-  'note',
-  'image_files',
-];
+const COLUMN_NAMES = COLUMNS.map(({ name }) => name);
 
-export function encodeCsv(rows: ExportRow[], separator: CsvSeparator): Uint8Array {
-  const nameImages = createImageNamer();
-  const records = rows.map((row) => [
-    row.date ?? '',
-    row.store,
-    row.categoryName,
-    row.totalMinor === null ? '' : formatDecimal(row.totalMinor, row.currency),
-    row.taxMinor === null ? '' : formatDecimal(row.taxMinor, row.currency),
-    row.currency,
-    row.paymentMethod ?? '',
-    row.status,
-    row.note,
-    nameImages(row).join('|'),
-  ]);
-  const text = unparse([COLUMN_NAMES, ...records], {
+function formatLines(lines: string[][], separator: CsvSeparator): string {
+  const text = unparse(lines, {
     delimiter: DELIMITERS[separator],
     quotes: true,
     // The library's default pattern misses values that span several lines.
     escapeFormulae: /^[=+\-@\t\r]/,
   });
-  return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\r\n`);
+  return `${text}\r\n`;
+}
+
+export async function writeCsv(
+  writer: FileWriter,
+  rows: ExportRow[],
+  separator: CsvSeparator,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  const encoder = new TextEncoder();
+  const formatRecord = createRecordFormatter();
+  await writer.write(encoder.encode(BYTE_ORDER_MARK + formatLines([COLUMN_NAMES], separator)));
+  await processInBatches(rows, reportProgress, (batch) => {
+    const lines = batch.map(formatRecord).map((record) => COLUMN_NAMES.map((name) => record[name]));
+    return writer.write(encoder.encode(formatLines(lines, separator)));
+  });
 }

@@ -1,34 +1,63 @@
 import sanitizeFileName from 'sanitize-filename';
 import truncateUtf8 from 'truncate-utf8-bytes';
 import type { DayRange } from '../model/day';
+import type { ExportFormat } from '../model/export-request';
 import type { ExportRow } from '../model/export-row';
 import { foldCase } from '../model/fold-text';
 import { formatDecimal } from '../model/money';
 
 const MAX_STORE_BYTES = 60;
 
-export function getExportFileName({ from, to }: DayRange, extension: string): string {
-  return `receipts_${from}_${to}.${extension}`;
+/** Characters that Android rejects in a file URI, and invisible ones that reorder a name. */
+const OTHER_UNSAFE_CHARACTERS = /[[\]^\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+/** A stored file and its name in the ZIP. */
+export interface NamedFile {
+  filePath: string;
+  name: string;
+}
+
+export function getExportFileName({ from, to }: DayRange, format: ExportFormat): string {
+  return `receipts_${from}_${to}.${format}`;
 }
 
 function sanitizeStore(store: string): string {
+  const shortStore = truncateUtf8(store.replace(OTHER_UNSAFE_CHARACTERS, ''), 250);
   // The padding keeps the library from emptying stores such as "Aux", reserved only as whole names.
-  const safeStore = sanitizeFileName(`_${truncateUtf8(store.normalize('NFC'), 250)}_`).slice(1, -1);
+  const safeStore = sanitizeFileName(`_${shortStore}_`).slice(1, -1).normalize('NFC');
   return truncateUtf8(safeStore.trim(), MAX_STORE_BYTES).trim() || 'unknown';
 }
 
-/** Returns a function that names each row's images. Call it with the rows in export order. */
-export function createImageNamer(): (row: ExportRow) => string[] {
-  const usedStems = new Set<string>();
-  return ({ date, store, totalMinor, currency, pageCount }) => {
-    if (pageCount === 0) return [];
+/** Returns a function that names a row's images and imported PDF. Call it in export order. */
+export function createFileNamer(): (row: ExportRow) => NamedFile[] {
+  /** The last copy number tried for each stem that is in use, ignoring case. */
+  const copyNumbers = new Map<string, number>();
+
+  function reserveStem({ date, store, totalMinor, currency }: ExportRow): string {
     const prefix = `${date}_${sanitizeStore(store)}`;
     const total = totalMinor === null ? 'unknown' : formatDecimal(totalMinor, currency);
     let stem = `${prefix}_${total}`;
-    for (let copyNumber = 2; usedStems.has(foldCase(stem)); copyNumber++) {
+    const plainKey = foldCase(stem);
+    let key = plainKey;
+    let copyNumber = copyNumbers.get(plainKey) ?? 1;
+    while (copyNumbers.has(key)) {
+      copyNumber += 1;
       stem = `${prefix}-${copyNumber}_${total}`;
+      key = foldCase(stem);
     }
-    usedStems.add(foldCase(stem));
-    return Array.from({ length: pageCount }, (_, pageIndex) => `${stem}_${pageIndex + 1}.jpg`);
+    copyNumbers.set(key, 1).set(plainKey, copyNumber);
+    return stem;
+  }
+
+  return (row) => {
+    const { images, attachmentPath } = row;
+    if (images.length === 0 && attachmentPath === null) return [];
+    const stem = reserveStem(row);
+    const namedFiles = images.map(({ filePath }, pageIndex) => ({
+      filePath,
+      name: `${stem}_${pageIndex + 1}.jpg`,
+    }));
+    if (attachmentPath !== null) namedFiles.push({ filePath: attachmentPath, name: `${stem}.pdf` });
+    return namedFiles;
   };
 }

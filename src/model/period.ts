@@ -19,7 +19,7 @@ function getMonth(day: Day): number {
   return Number(day.slice(5, 7));
 }
 
-function isSameRange(first: DayRange, second: DayRange): boolean {
+export function isSameRange(first: DayRange, second: DayRange): boolean {
   return first.from === second.from && first.to === second.to;
 }
 

@@ -11,3 +11,14 @@ export interface Totals {
   /** Amounts in different currencies are never added together. Most receipts first. */
   currencies: CurrencyTotal[];
 }
+
+export interface CategoryTotal extends CurrencyTotal {
+  /** May be `UNCATEGORIZED_ID`. */
+  categoryId: string;
+  categoryName: string;
+}
+
+export interface MonthTotal extends CurrencyTotal {
+  /** Counts from 1. */
+  month: number;
+}

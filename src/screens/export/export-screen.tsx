@@ -1,60 +1,119 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { getYearRange } from '../../model/day';
+import { EMAIL_LIMIT_BYTES, estimateByteCount } from '../../export/file-size';
+import { getYearRange, type DayRange } from '../../model/day';
+import { hasImages, type ExportRequest } from '../../model/export-request';
+import { formatByteCount } from '../../model/format-byte-count';
 import { formatCount } from '../../model/format-count';
-import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
+import { updateSettings } from '../../storage/settings';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Chip, ChipGroup } from '../../ui/chips';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { showToast } from '../../ui/toast';
-import { exportCsv } from '../../workflows/export/export-receipts';
-import { useTotals } from '../shared/queries';
+import { useInvalidateQueries } from '../shared/queries';
 import { useServices } from '../shared/services';
-import { TotalsSlip } from '../shared/totals-slip';
-
-const YEAR_CHOICE_COUNT = 20;
+import { useAction } from '../shared/use-action';
+import { FormatPicker } from './format-picker';
+import { JobControls, StatusText } from './job-controls';
+import { PreviewSlip } from './preview-slip';
+import { RangePicker } from './range-picker';
+import { ReceiptOptions } from './receipt-options';
+import { SplitSheet } from './split-sheet';
+import { useExportJob } from './use-export-job';
+import { useExportPreview } from './use-export-preview';
 
 export function ExportScreen() {
-  const services = useServices();
-  const currentYear = services.system.getNow().getFullYear();
-  const [selectedYear, setSelectedYear] = useState(currentYear - 1);
-  const range = getYearRange(selectedYear);
-  const totals = useTotals({ range, status: 'reviewed' }).data;
-  const exportJob = useMutation({
-    mutationFn: () => exportCsv(services, range),
-    onError: () => showToast('Export failed — try a smaller range', 'error'),
+  const { db, sharing, system } = useServices();
+  const invalidateQueries = useInvalidateQueries();
+  const currentYear = system.getNow().getFullYear();
+  const [request, setRequest] = useState<ExportRequest>({
+    format: 'csv',
+    range: getYearRange(currentYear - 1),
+    includeDrafts: false,
   });
-  if (!totals) return null;
+  const [isSplitOpen, setIsSplitOpen] = useState(false);
+  const preview = useExportPreview(request);
 
-  const years = Array.from({ length: YEAR_CHOICE_COUNT }, (_, index) => currentYear - index);
+  const rememberRange = useAction(async (lastExportRange: DayRange) => {
+    await updateSettings(db, { lastExportRange });
+    await invalidateQueries('settings');
+  }, "Couldn't remember this range");
+  const { job, startExport, cancelExport, clearResult } = useExportJob(({ range }) =>
+    rememberRange.run(range),
+  );
+  const saveToDirectory = useAction(async () => {
+    const outputDirectory = await sharing.pickDirectory?.();
+    if (outputDirectory) void startExport(request, outputDirectory);
+  }, "Couldn't open that folder");
+  if (!preview) return null;
+
+  const { totals, volumes, duplicateCount = 0 } = preview;
+  const estimatedByteCount = estimateByteCount(request.format, volumes ?? []);
+  const sizeText = volumes
+    ? `About ${formatByteCount(estimatedByteCount)}`
+    : 'Estimating the size…';
+
+  function changeRequest(changes: Partial<ExportRequest>) {
+    setRequest({ ...request, ...changes });
+    clearResult();
+  }
+
+  function openSplitSheet() {
+    cancelExport();
+    setIsSplitOpen(true);
+  }
+
   return (
     <Screen
       actions={
-        <Button
-          label="Export"
-          isDisabled={totals.receiptCount === 0}
-          isBusy={exportJob.isPending}
-          onPress={() => exportJob.mutate()}
-          style={MAIN_ACTION_STYLE}
+        <JobControls
+          job={job}
+          receiptCount={totals.receiptCount}
+          exportLabel="Export"
+          onExport={() => void startExport(request)}
+          onCancel={cancelExport}
+          idleStatus={
+            <StatusText>
+              {totals.receiptCount > 0 ? sizeText : 'No receipts in this range'}
+            </StatusText>
+          }
+          secondaryButton={
+            sharing.pickDirectory && (
+              <Button
+                label="Save to folder"
+                variant="text"
+                isDisabled={totals.receiptCount === 0 || job.state === 'building'}
+                onPress={() => saveToDirectory.run()}
+              />
+            )
+          }
         />
       }
     >
-      <TotalsSlip
-        caption={formatCount(totals.receiptCount, 'receipt')}
-        currencies={totals.currencies}
+      <PreviewSlip selection={request} preview={preview} />
+      {duplicateCount > 0 && (
+        <Banner
+          message={`This range holds ${formatCount(duplicateCount, 'likely duplicate')}, which the totals include.`}
+        />
+      )}
+      <FormatPicker format={request.format} onChange={(format) => changeRequest({ format })} />
+      {hasImages(request.format) && estimatedByteCount > EMAIL_LIMIT_BYTES && (
+        <Banner tone="info" message="This file will be too large for most email.">
+          <Button label="Split for email" variant="text" onPress={openSplitSheet} />
+        </Banner>
+      )}
+      <RangePicker
+        range={request.range}
+        currentYear={currentYear}
+        onChange={(range) => changeRequest({ range })}
       />
-      <ChipGroup label="Year">
-        {years.map((year) => (
-          <Chip
-            key={year}
-            label={String(year)}
-            isSelected={year === selectedYear}
-            onPress={() => setSelectedYear(year)}
-          />
-        ))}
-      </ChipGroup>
-      {totals.receiptCount === 0 && <Text>No receipts in this range</Text>}
+      <ReceiptOptions selection={request} onChange={changeRequest} />
+      {isSplitOpen && volumes && (
+        <SplitSheet
+          request={request}
+          volumes={volumes}
+          onExported={() => rememberRange.run(request.range)}
+          onClose={() => setIsSplitOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,17 +1,33 @@
-import { encodeCsv } from '../../export/csv';
-import { getExportFileName } from '../../export/file-names';
-import type { DayRange } from '../../model/day';
+import type { BuildOptions } from '../../export/progress';
 import { DIRECTORIES } from '../../model/directories';
-import { listExportRows } from '../../storage/export-rows';
-import { getSettings } from '../../storage/settings';
+import type { ExportRequest } from '../../model/export-request';
+import type { ExternalDirectory } from '../../ports/sharing';
+import { discardFiles } from '../../storage/stored-files';
 import { shareOutgoingFile } from '../outgoing-files';
 import type { Services } from '../services';
+import { buildExport, type BuiltExport } from './build-export';
 
-export async function exportCsv(services: Services, range: DayRange): Promise<void> {
-  const { db, files, system } = services;
-  const rows = await listExportRows(db, { range, status: 'reviewed' });
-  const path = `${DIRECTORIES.temporary}/${system.createId()}`;
-  await files.writeBytes(path, encodeCsv(rows, (await getSettings(db)).csvSeparator));
-  const name = getExportFileName(range, 'csv');
-  await shareOutgoingFile(services, { path, name, mimeType: 'text/csv' });
+interface ExportOptions extends BuildOptions {
+  /** Receives the file instead of the share sheet. */
+  outputDirectory?: ExternalDirectory;
+  /** Called when the file is complete, before it is shared or saved. */
+  onBuilt?: (file: BuiltExport) => void;
+}
+
+/** Builds an export and shares or saves it. No outcome leaves a temporary file behind. */
+export async function exportReceipts(
+  services: Services,
+  request: ExportRequest,
+  options: ExportOptions = {},
+): Promise<BuiltExport> {
+  const path = `${DIRECTORIES.temporary}/${services.system.createId()}`;
+  try {
+    const file = await buildExport(services, request, path, options);
+    options.onBuilt?.(file);
+    if (options.outputDirectory) await options.outputDirectory.saveFile(path, file.name);
+    else await shareOutgoingFile(services, file);
+    return file;
+  } finally {
+    await discardFiles(services.files, [path]);
+  }
 }

@@ -3,7 +3,7 @@ import { formatDecimal } from './money';
 import { acceptValue, rejectInput, type ParseResult } from './parse-result';
 import type { Reading } from './reading';
 import type { OcrFieldName, Receipt } from './receipt';
-import { createFormValues, validateReceiptForm, type ReceiptFormValues } from './receipt-form';
+import { createFormValues, parseFormValues, type ReceiptFormValues } from './receipt-form';
 
 const OFFERED_FIELD_NAMES = ['store', 'date', 'currency', 'total', 'tax'] as const;
 
@@ -39,9 +39,9 @@ function applyFormValues(
   values: ReceiptFormValues,
   context: OfferContext,
 ): ParseResult<Receipt> {
-  const validation = validateReceiptForm(values, { ...context, status: receipt.status });
-  if (!validation.isValid) return rejectInput(Object.values(validation.errors).join('. '));
-  return acceptValue({ ...receipt, ...validation.fields });
+  const { fields, errors } = parseFormValues(values, { ...context, status: receipt.status });
+  const [errorMessage] = Object.values(errors);
+  return errorMessage ? rejectInput(errorMessage) : acceptValue({ ...receipt, ...fields });
 }
 
 function markAsScanned(receipt: Receipt, reading: Reading, fieldName: OcrFieldName): Receipt {
@@ -66,6 +66,9 @@ export function listRescanOffers(
     if (!scannedValue || scannedValue === currentValue) return [];
     const values = { ...currentValues, [fieldName]: scannedValue };
     const result = applyFormValues(markAsScanned(receipt, reading, fieldName), values, context);
+    // "1280.00" and "1280" are the same amount of yen.
+    const savedValues = result.isValid ? createFormValues(result.value, context.dateFormat) : null;
+    if (savedValues?.[fieldName] === currentValue) return [];
     return [{ fieldName, currentValue, scannedValue, result }];
   });
   return [

@@ -5,7 +5,6 @@ import { renderRotatedPage, type EncodedImage } from '../scan/image/render-page'
 import type { UprightText } from '../scan/orientation/find-upright-text';
 import { rotatePageText } from '../scan/orientation/rotate-page-text';
 import { listReceiptImages } from '../storage/receipt-images';
-import { getUneditedDraft } from '../storage/receipts';
 import { freezeReceiptFields, getPageText, getReading, replacePageText } from '../storage/scans';
 import { discardFiles } from '../storage/stored-files';
 import { runInTransaction } from '../storage/transaction';
@@ -82,11 +81,6 @@ export function readReceipt(services: Services, receiptId: string): Promise<void
       page = await findUnreadPage(services, receiptId);
     }
   });
-}
-
-/** Reads a draft whose reading was cut short by a crash, unless the user has saved it since. */
-export async function resumeReading(services: Services, receiptId: string): Promise<void> {
-  if (await getUneditedDraft(services.db, receiptId)) await readReceipt(services, receiptId);
 }
 
 /** Recognises every page again. */

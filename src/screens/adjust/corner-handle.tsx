@@ -13,9 +13,11 @@ interface CornerHandleProps {
   isSelected: boolean;
   onSelect: () => void;
   onMove: (position: Point) => void;
+  onRelease: () => void;
 }
 
-export function CornerHandle({ label, position, isSelected, onSelect, onMove }: CornerHandleProps) {
+export function CornerHandle(props: CornerHandleProps) {
+  const { label, position, isSelected, onSelect, onMove, onRelease } = props;
   // The handle moves under the finger, so the drag is measured in window coordinates.
   const touchOffset = useSharedValue({ x: 0, y: 0 });
   const drag = Gesture.Pan()
@@ -28,7 +30,8 @@ export function CornerHandle({ label, position, isSelected, onSelect, onMove }: 
     .onUpdate(({ absoluteX, absoluteY }) => {
       const { x, y } = touchOffset.get();
       onMove({ x: absoluteX + x, y: absoluteY + y });
-    });
+    })
+    .onFinalize(() => onRelease());
   return (
     <GestureDetector gesture={drag}>
       <View style={[styles.handle, { left: position.x, top: position.y }]}>

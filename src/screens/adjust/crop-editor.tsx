@@ -39,20 +39,20 @@ function fitInViewport(size: Size, viewport: Size): Size {
 
 export function CropEditor({ photo, crop, onChange }: CropEditorProps) {
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
-  const [selectedIndex, setSelectedIndex] = useState<CornerIndex | null>(null);
+  const [selectedIndex, setSelectedIndex] = useState<CornerIndex>(0);
+  const [isMagnifying, setIsMagnifying] = useState(false);
   const { quarterTurns } = crop;
   const size = fitInViewport(rotateSize(photo, quarterTurns), viewport);
   const corners = mapQuad(getDisplayedCorners(crop), (corner) => scalePoint(corner, size));
 
   function moveCorner(cornerIndex: CornerIndex, { x, y }: Point) {
+    setIsMagnifying(true);
     onChange(moveCropCorner(crop, cornerIndex, { x: x / size.width, y: y / size.height }));
   }
 
   function nudgeSelectedCorner(offset: Point) {
-    const cornerIndex = selectedIndex ?? 0;
-    const { x, y } = corners[cornerIndex];
-    setSelectedIndex(cornerIndex);
-    moveCorner(cornerIndex, { x: x + offset.x, y: y + offset.y });
+    const { x, y } = corners[selectedIndex];
+    moveCorner(selectedIndex, { x: x + offset.x, y: y + offset.y });
   }
 
   return (
@@ -77,11 +77,12 @@ export function CropEditor({ photo, crop, onChange }: CropEditorProps) {
                 isSelected={cornerIndex === selectedIndex}
                 onSelect={() => setSelectedIndex(cornerIndex)}
                 onMove={(position) => moveCorner(cornerIndex, position)}
+                onRelease={() => setIsMagnifying(false)}
               />
             ))}
           </View>
         )}
-        {selectedIndex !== null && (
+        {isMagnifying && (
           <Magnifier
             uri={photo.uri}
             size={size}
@@ -91,7 +92,7 @@ export function CropEditor({ photo, crop, onChange }: CropEditorProps) {
           />
         )}
       </View>
-      <NudgeButtons label={CORNER_LABELS[selectedIndex ?? 0]} onNudge={nudgeSelectedCorner} />
+      <NudgeButtons label={CORNER_LABELS[selectedIndex]} onNudge={nudgeSelectedCorner} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { mapQuad, type Point, type Quad } from '../../model/geometry';
-import { usePalette } from '../../ui/theme';
+import { SPACING, usePalette } from '../../ui/theme';
 import { CropLines } from './crop-outline';
 import { RotatedPhoto, type RotatedPhotoProps } from './rotated-photo';
 
@@ -13,7 +13,7 @@ interface MagnifierProps extends RotatedPhotoProps {
   center: Point;
 }
 
-/** Enlarges the photo around `center`. Its parent centres it, where no finger on a corner hides it. */
+/** Enlarges the photo around `center`. It keeps to the side that the finger is not on. */
 export function Magnifier({ uri, size, quarterTurns, corners, center }: MagnifierProps) {
   const palette = usePalette();
   const zoomedSize = { width: size.width * ZOOM, height: size.height * ZOOM };
@@ -22,7 +22,11 @@ export function Magnifier({ uri, size, quarterTurns, corners, center }: Magnifie
   return (
     <View
       testID="magnifier"
-      style={[styles.lens, { backgroundColor: palette.desk, borderColor: palette.pen }]}
+      style={[
+        styles.lens,
+        center.x < size.width / 2 ? styles.right : styles.left,
+        { backgroundColor: palette.desk, borderColor: palette.pen },
+      ]}
     >
       <View style={[styles.content, zoomedSize, offset]}>
         <RotatedPhoto uri={uri} size={zoomedSize} quarterTurns={quarterTurns} />
@@ -40,7 +44,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
     position: 'absolute',
+    top: SPACING.sm,
     width: 2 * RADIUS,
   },
+  left: { left: SPACING.sm },
+  right: { right: SPACING.sm },
   content: { position: 'absolute' },
 });

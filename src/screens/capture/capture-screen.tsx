@@ -69,7 +69,7 @@ export function CaptureScreen({ navigation }: ScreenProps<'Capture'>) {
           <Button
             label={isEmpty ? 'Take photo' : 'Add page'}
             icon={isEmpty ? 'camera-outline' : 'camera-plus-outline'}
-            variant={isEmpty ? 'filled' : 'outlined'}
+            variant={isEmpty && !picker.failure ? 'filled' : 'outlined'}
             isDisabled={isFull}
             onPress={() => picker.takePhoto(editor.addPhotos)}
             style={styles.barButton}

@@ -35,11 +35,13 @@ export function DetailScreen({ navigation, route }: ScreenProps<'Detail'>) {
     if (isDeleted && isFocused) navigation.goBack();
   }, [isDeleted, isFocused, navigation]);
 
-  useEffect(
+  useEffect(() => {
+    async function discardOriginals() {
+      if (await discardReviewedOriginals(services, receiptId)) await invalidateQueries('receipts');
+    }
     // After a failure the originals stay, and the next visit or save discards them.
-    () => () => void Promise.allSettled([discardReviewedOriginals(services, receiptId)]),
-    [services, receiptId],
-  );
+    return () => void Promise.allSettled([discardOriginals()]);
+  }, [services, receiptId, invalidateQueries]);
 
   if (!data) return null;
   const { receipt, attachment, pendingImport } = data;
@@ -63,12 +65,13 @@ export function DetailScreen({ navigation, route }: ScreenProps<'Detail'>) {
       }
     >
       {pendingImport && <PendingImportBanner pendingImport={pendingImport} />}
-      <ReceiptSlip receipt={receipt} />
-      <ReceiptPages receipt={receipt} attachment={attachment} />
+      <ReceiptPages receipt={receipt} attachment={attachment}>
+        <ReceiptSlip receipt={receipt} />
+      </ReceiptPages>
       {isConfirmingDeletion && (
         <ConfirmDialog
           title="Delete this receipt?"
-          message="Its photos will be deleted too. This can't be undone."
+          message="Its photos are deleted too. This can't be undone."
           confirmLabel="Delete"
           isDestructive
           onConfirm={() => deleteReceipt.run()}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../model/attachment';
 import { formatCount } from '../../model/format-count';
@@ -7,6 +7,7 @@ import { MAX_PAGE_COUNT, type ReceiptImage } from '../../model/receipt-image';
 import type { PickedFile } from '../../ports/files';
 import { freezeReceiptFields } from '../../storage/scans';
 import { Banner } from '../../ui/banner';
+import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { Spinner } from '../../ui/spinner';
 import { SPACING } from '../../ui/theme';
@@ -24,8 +25,9 @@ interface ReceiptPagesProps {
   attachment: Attachment | null;
 }
 
-/** A stored receipt's pages, with everything that can be done to them. */
-export function ReceiptPages({ receipt, attachment }: ReceiptPagesProps) {
+/** A stored receipt's pages and their actions. `children` go between the pager and the buttons. */
+export function ReceiptPages(props: PropsWithChildren<ReceiptPagesProps>) {
+  const { receipt, attachment, children } = props;
   const services = useServices();
   const editor = usePageEditor(receipt.id);
   const { pages, visiblePage } = editor;
@@ -61,6 +63,7 @@ export function ReceiptPages({ receipt, attachment }: ReceiptPagesProps) {
           message={`Showing ${pages.length} of ${formatCount(attachment.pageCount, 'page')}. The original PDF is kept whole.`}
         />
       )}
+      {children}
       <View style={styles.buttons}>
         {attachment && (
           <Button
@@ -69,6 +72,7 @@ export function ReceiptPages({ receipt, attachment }: ReceiptPagesProps) {
             variant="outlined"
             isBusy={openPdf.isPending}
             onPress={() => openPdf.run(attachment)}
+            style={MAIN_ACTION_STYLE}
           />
         )}
         {pages.length < MAX_PAGE_COUNT && (
@@ -77,6 +81,7 @@ export function ReceiptPages({ receipt, attachment }: ReceiptPagesProps) {
             icon="camera-plus-outline"
             variant="outlined"
             onPress={() => setOpenSheet('add')}
+            style={MAIN_ACTION_STYLE}
           />
         )}
         {pages.length > 0 && <RescanButton receipt={receipt} />}
@@ -102,6 +107,6 @@ export function ReceiptPages({ receipt, attachment }: ReceiptPagesProps) {
 }
 
 const styles = StyleSheet.create({
-  pager: { height: 340 },
-  buttons: { gap: SPACING.sm },
+  pager: { height: 250 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -1,14 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { UNCATEGORIZED_NAME } from '../../model/category';
 import { PAYMENT_METHOD_LABELS, type Receipt } from '../../model/receipt';
+import { chooseAmountVariant } from '../../ui/amount-variant';
 import { Slip } from '../../ui/slip';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING, useIsLargeText, usePalette } from '../../ui/theme';
+import { RADIUS, SPACING, usePalette } from '../../ui/theme';
 import { useCategories } from '../shared/queries';
 import { useFormatters } from '../shared/use-formatters';
-
-/** The longest total that fits a 320-point screen in the largest text variant. */
-const MAX_LARGE_TOTAL_LENGTH = 12;
 
 function FieldRow({ label, value }: { label: string; value: string | null }) {
   return (
@@ -30,7 +28,7 @@ export function ReceiptSlip({ receipt }: { receipt: Receipt }) {
   const { formatDay, formatMoney } = useFormatters();
   const category = useCategories().find(({ id }) => id === receipt.categoryId);
   const total = totalMinor === null ? 'No total' : formatMoney(totalMinor, currency);
-  const isTotalCompact = useIsLargeText() || total.length > MAX_LARGE_TOTAL_LENGTH;
+  const { fontScale } = useWindowDimensions();
   return (
     <Slip>
       {receipt.status === 'draft' && (
@@ -44,7 +42,8 @@ export function ReceiptSlip({ receipt }: { receipt: Receipt }) {
         {store || 'No store'}
       </Text>
       <Text
-        variant={isTotalCompact ? 'title' : 'total'}
+        variant={chooseAmountVariant(fontScale * total.length)}
+        isStrong
         color={totalMinor === null ? 'inkSoft' : 'ink'}
         isAmount
         selectable

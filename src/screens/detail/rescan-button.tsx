@@ -3,6 +3,7 @@ import { getLocalDay } from '../../model/day';
 import { isUnreadable, type Reading } from '../../model/reading';
 import type { Receipt } from '../../model/receipt';
 import { listRescanOffers, type OfferedFieldName } from '../../model/rescan-offers';
+import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { showToast } from '../../ui/toast';
 import { rescanReceipt } from '../../workflows/read-receipt';
@@ -54,6 +55,7 @@ export function RescanButton({ receipt }: { receipt: Receipt }) {
         variant="outlined"
         isBusy={rescan.isPending}
         onPress={() => rescan.run()}
+        style={MAIN_ACTION_STYLE}
       />
       {offer && (
         <RescanOfferSheet

@@ -55,11 +55,16 @@ export async function writeOriginalPreview(
   return { width, height };
 }
 
-/** A photo added to a reviewed receipt keeps its original only until the user has seen the crop. */
-export function discardReviewedOriginals(services: Services, receiptId: string): Promise<void> {
+/**
+ * A photo added to a reviewed receipt keeps its original only until the user has seen the crop.
+ * Resolves to whether any original was deleted.
+ */
+export function discardReviewedOriginals(services: Services, receiptId: string): Promise<boolean> {
   const { db, files } = services;
   return getPageLocks(services).runEdit(async () => {
-    if ((await getReceipt(db, receiptId))?.status !== 'reviewed') return;
-    await discardFiles(files, await detachOriginals(db, receiptId));
+    if ((await getReceipt(db, receiptId))?.status !== 'reviewed') return false;
+    const originalPaths = await detachOriginals(db, receiptId);
+    await discardFiles(files, originalPaths);
+    return originalPaths.length > 0;
   });
 }

@@ -5,7 +5,11 @@ import { foldText } from './fold-text';
 const RECORD_BY_CODE = new Map(iso4217Records.map((record) => [record.code, record]));
 
 /** Currencies that are older or newer than the list in `currency-codes`. */
-const UNLISTED_NAMES: Record<string, string> = { HRK: 'Croatian Kuna', XCG: 'Caribbean Guilder' };
+const UNLISTED_NAMES: Record<string, string> = {
+  HRK: 'Croatian Kuna',
+  XAD: 'Arab Accounting Dinar',
+  XCG: 'Caribbean Guilder',
+};
 
 export function getCurrencyName(code: string): string {
   return RECORD_BY_CODE.get(code)?.currency.trim() ?? UNLISTED_NAMES[code] ?? code;

@@ -2,32 +2,36 @@ import type { PendingImport } from './pending-import';
 import { isUnreadable, type Reading } from './reading';
 import type { Receipt } from './receipt';
 
-interface ReviewNotice {
+export interface ReviewNotice {
+  kind: 'unread' | 'failed' | 'refund' | 'unreadable';
   message: string;
-  tone: 'info' | 'warning';
 }
 
 interface NoticeSources {
   receipt: Receipt;
+  isEdited: boolean;
   reading: Reading | null;
   pendingImport: PendingImport | null;
 }
 
 /** Says why a draft's fields are empty. */
 export function getReviewNotice(sources: NoticeSources): ReviewNotice | null {
-  const { receipt, reading, pendingImport } = sources;
-  if (pendingImport) {
-    const { fileName, failureMessage } = pendingImport;
-    return failureMessage === null
-      ? { message: 'Still reading this receipt. What you type is kept.', tone: 'info' }
-      : { message: `${fileName}: ${failureMessage}`, tone: 'warning' };
+  const { receipt, isEdited, reading, pendingImport } = sources;
+  if (pendingImport?.failureMessage) {
+    return {
+      kind: 'failed',
+      message: `${pendingImport.fileName}: ${pendingImport.failureMessage}`,
+    };
+  }
+  if (pendingImport || (!reading && !isEdited && !receipt.isManual)) {
+    return { kind: 'unread', message: "This receipt isn't read yet. What you type is kept." };
   }
   if (!reading || receipt.totalMinor !== null) return null;
   if (reading.isRefund) {
-    return { message: 'This looks like a refund, so total and tax are empty.', tone: 'warning' };
+    return { kind: 'refund', message: 'This looks like a refund, so total and tax are empty.' };
   }
   if (isUnreadable(reading)) {
-    return { message: "Couldn't read this receipt — enter details", tone: 'warning' };
+    return { kind: 'unreadable', message: "Couldn't read this receipt — enter details" };
   }
   return null;
 }

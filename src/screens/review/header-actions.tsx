@@ -38,6 +38,7 @@ export function HeaderActions({ hasChanges, onDelete, onSkip }: HeaderActionsPro
         </View>
       ),
     });
+    return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, hasChanges, onSkip]);
 
   if (openDialog === 'skip' && onSkip) {

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReceiptStatus } from '../../model/receipt';
 import { getReviewNotice } from '../../model/review-notice';
 import { markDuplicatesKept } from '../../storage/duplicates';
-import { Banner } from '../../ui/banner';
 import { deleteReceipts } from '../../workflows/delete-receipts';
 import type { Review } from '../../workflows/review/load-review';
 import { saveReceipt } from '../../workflows/save-receipt';
@@ -15,6 +14,7 @@ import { useAction } from '../shared/use-action';
 import { DiscardGuard } from './discard-guard';
 import { DuplicateWarning } from './duplicate-warning';
 import { HeaderActions } from './header-actions';
+import { NoticeBanner } from './notice-banner';
 import { ReviewFields } from './review-fields';
 import { ReviewPages } from './review-pages';
 import { SaveBar } from './save-bar';
@@ -32,7 +32,7 @@ export interface ReviewFormProps {
 }
 
 export function ReviewForm({ review, onFinish, isInQueue = false }: ReviewFormProps) {
-  const { receipt } = review;
+  const { receipt, isStored } = review;
   const services = useServices();
   const insets = useSafeAreaInsets();
   const invalidateQueries = useInvalidateQueries();
@@ -41,7 +41,6 @@ export function ReviewForm({ review, onFinish, isInQueue = false }: ReviewFormPr
   const fieldScroll = useFieldScroll();
   const isFinishedRef = useRef(false);
   const [isDuplicateKept, setIsDuplicateKept] = useState(receipt.isDuplicateKept);
-  const isStored = review.isEdited || !receipt.isManual;
   const duplicate = isDuplicateKept ? null : receiptForm.duplicate;
   const notice = getReviewNotice(review);
 
@@ -88,7 +87,7 @@ export function ReviewForm({ review, onFinish, isInQueue = false }: ReviewFormPr
             onDiscard={() => deleteAction.run()}
           />
         ) : (
-          notice && <Banner {...notice} />
+          notice && <NoticeBanner notice={notice} />
         )}
       </ReviewFields>
       <SaveBar isInQueue={isInQueue} onSave={saveAction.run} />

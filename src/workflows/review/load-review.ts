@@ -24,6 +24,8 @@ interface RelatedReceipts {
 /** Everything that the Review screen shows. */
 export interface Review extends RelatedReceipts {
   receipt: Receipt;
+  /** False for a new receipt without a photo, which has no row until it is saved. */
+  isStored: boolean;
   /** True once the user has saved the receipt. */
   isEdited: boolean;
   images: ReceiptImage[];
@@ -47,6 +49,7 @@ export function loadReview(db: Db, receiptId: string): Promise<Review | null> {
     if (!receipt) return null;
     return {
       receipt,
+      isStored: true,
       isEdited: (await getUneditedDraft(connection, receiptId)) === null,
       images: await listReceiptImages(connection, receiptId),
       reading: await getReading(connection, receiptId),
@@ -57,12 +60,12 @@ export function loadReview(db: Db, receiptId: string): Promise<Review | null> {
   });
 }
 
-/** A receipt without a photo. Nothing is stored until it is saved. */
 export function createManualReview(system: System, currency: string): Review {
   const now = system.getNow();
   const draft = createEmptyDraft(system.createId(), currency, now);
   return {
     receipt: { ...draft, date: getLocalDay(now), isManual: true },
+    isStored: false,
     isEdited: false,
     images: [],
     reading: null,

@@ -35,9 +35,11 @@ export async function readTappedValue(
     return name === 'date' ? formatDay(value, dateFormat) : value;
   }
 
-  for (const source of listTappedLines(pageText, image.pageIndex, point)) {
+  const lines = listTappedLines(pageText, image.pageIndex, point);
+  for (const source of lines) {
     const value = readLineValue(name, source.text, context);
     if (value !== null) return { value: formatValue(value), source };
   }
-  return null;
+  // The user may choose a store name that the parser would reject.
+  return name === 'store' && lines[0] ? { value: lines[0].text, source: lines[0] } : null;
 }

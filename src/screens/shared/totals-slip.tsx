@@ -1,14 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CurrencyTotal } from '../../model/totals';
+import { chooseAmountVariant } from '../../ui/amount-variant';
 import { Slip } from '../../ui/slip';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useSettings } from './queries';
 import { useFormatters } from './use-formatters';
-
-/** The characters that fit on one line of a slip on a narrow phone, at the default text size. */
-const LINE_LENGTHS = { total: 13, title: 19 };
 
 interface TotalsSlipProps {
   /** Names the selection, above `caption`. */
@@ -17,10 +15,10 @@ interface TotalsSlipProps {
   currencies: CurrencyTotal[];
 }
 
-/** The first sum is the largest, but no sum is so large that it would break across lines. */
+/** Only the first sum gets the largest size. */
 function chooseVariant(index: number, scaledLength: number) {
-  if (index === 0 && scaledLength <= LINE_LENGTHS.total) return 'total';
-  return scaledLength <= LINE_LENGTHS.title ? 'title' : 'body';
+  const variant = chooseAmountVariant(scaledLength);
+  return index > 0 && variant === 'total' ? 'title' : variant;
 }
 
 /** One sum for each currency, or zero in the default currency. `children` follow the sums. */

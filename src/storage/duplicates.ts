@@ -35,7 +35,9 @@ function selectPossibleOriginals(db: Db, { id, createdAt }: Receipt) {
     .selectFrom('receipts')
     .selectAll()
     .where('id', '<>', id)
-    .where(sql<boolean>`(status = 'reviewed' OR (createdAt, id) < (${createdAt}, ${id}))`);
+    .where(
+      sql<boolean>`(status = 'reviewed' OR isDuplicateKept OR (createdAt, id) < (${createdAt}, ${id}))`,
+    );
 }
 
 function findWithSameFile(db: Db, receipt: Receipt) {
@@ -110,8 +112,8 @@ function listRepeatedIds(
   return repeatedIds;
 }
 
-/** How many selected receipts repeat another selected one and were not kept. A pair counts as 1. */
-export async function countLikelyDuplicates(db: Db, filter: ReceiptFilter): Promise<number> {
+/** The selected receipts that repeat another selected one and were not kept: one of each pair. */
+export async function listLikelyDuplicateIds(db: Db, filter: ReceiptFilter): Promise<string[]> {
   const selection = selectReceipts(db, filter).select([
     'receipts.id',
     'date',
@@ -124,8 +126,13 @@ export async function countLikelyDuplicates(db: Db, filter: ReceiptFilter): Prom
       FROM ${selection} AS selection JOIN ${table} ON receiptId = selection.id`,
   );
   const valueMembers = sql`SELECT id, date || currency || totalMinor AS groupKey FROM ${selection}`;
-  return new Set([
+  const ids = new Set([
     ...listRepeatedIds(await listGroupMembers(db, fileMembers), () => true),
     ...listRepeatedIds(await listGroupMembers(db, valueMembers), haveAlikeStores),
-  ]).size;
+  ]);
+  return [...ids];
+}
+
+export async function countLikelyDuplicates(db: Db, filter: ReceiptFilter): Promise<number> {
+  return (await listLikelyDuplicateIds(db, filter)).length;
 }

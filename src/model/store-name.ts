@@ -10,10 +10,13 @@ const LETTER_BY_DIGIT: Record<string, string> = { 0: 'o', 1: 'l', 5: 's', 8: 'b'
 
 /** Each group holds characters that OCR confuses, in upper or lower case. */
 const CONFUSABLE_GROUPS = 'odq0 ocg ce ef hn mn mh rp rb uv vy l1 lt lj kx s5 b8'.split(' ');
+/** Keys contain no `i`: `normalizeGlyphs` maps it to `l`. */
 const LATIN_LETTERS = [...'abcdefghjklmnopqrstuvwxyz'];
 
 /** In a shorter word, one different character usually makes a different name. */
 const MIN_EDITABLE_WORD_LENGTH = 5;
+/** Two real words of this length hardly ever differ in just one letter. */
+const MIN_DISTINCTIVE_WORD_LENGTH = 10;
 /** The shortest key that still matches after a letter is lost or added. */
 const MIN_RESIZABLE_KEY_LENGTH = 8;
 const MIN_CONTAINED_KEY_LENGTH = 4;
@@ -46,11 +49,21 @@ export function createStoreKey(store: string): string {
   return splitKeyWords(store).join('');
 }
 
+function listReplacements(character: string, wordLength: number): string[] {
+  const groups = CONFUSABLE_GROUPS.filter((group) => group.includes(character));
+  const isAnyLetter =
+    wordLength >= MIN_DISTINCTIVE_WORD_LENGTH && LATIN_LETTERS.includes(character);
+  return [...groups.join(''), ...(isAnyLetter ? LATIN_LETTERS : [])];
+}
+
 function listSubstitutions(word: string): string[] {
-  return word.split('').flatMap((character, index) => {
-    const replacements = CONFUSABLE_GROUPS.filter((group) => group.includes(character)).join('');
-    return [...replacements].map((other) => word.slice(0, index) + other + word.slice(index + 1));
-  });
+  return word
+    .split('')
+    .flatMap((character, index) =>
+      listReplacements(character, word.length).map(
+        (replacement) => word.slice(0, index) + replacement + word.slice(index + 1),
+      ),
+    );
 }
 
 function listInsertions(word: string): string[] {

@@ -28,6 +28,7 @@ test.each([
   ['Oak Hardware', 'OAK HARDWAREE'],
   ['Oak Hardware', 'OAK HARDWARE #0412'],
   ['Oak Hardware', 'The Oak Hardware Co., Ltd.'],
+  ['Hill Stationery', 'HILL STATIONXRY'],
   ['Bäckerei Müller', 'BACKEREI MU11ER GMBH'],
   ["Rita's Diner", 'RITAS DINER'],
   ['Corner Foods', 'Comer F00DS'],

@@ -75,6 +75,7 @@ export function TextField(props: TextFieldProps) {
     <FieldFrame label={label} marker={marker} warning={warning} error={error} isFocused={isFocused}>
       <TextInput
         aria-label={label}
+        accessibilityHint={error ?? warning ?? marker}
         placeholderTextColor={palette.inkSoft}
         {...inputProps}
         onFocus={(event) => {
@@ -138,7 +139,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     paddingHorizontal: SPACING.md,
   },
-  multiline: { minHeight: 96, paddingVertical: SPACING.md, verticalAlign: 'top' },
+  multiline: { height: 96, paddingVertical: SPACING.md, verticalAlign: 'top' },
   select: {
     alignItems: 'center',
     flex: 1,

@@ -46,6 +46,8 @@ export function ReviewFields({ children, ...fieldProps }: PropsWithChildren<Revi
   const isLargeText = useIsLargeText();
   const pairStyle = [styles.pair, !isLargeText && styles.row];
   const columnStyle = !isLargeText && styles.column;
+  // A marker can wrap in one column only. A doubtful currency has more rows beneath its box.
+  const hasAlignedBoxes = !isLargeText && !receiptForm.suggestion.doubtfulNames.has('currency');
   return (
     <ScrollView ref={scrollViewRef} {...scrollViewProps} keyboardShouldPersistTaps="handled">
       <View ref={contentRef} collapsable={false} style={styles.content}>
@@ -56,7 +58,7 @@ export function ReviewFields({ children, ...fieldProps }: PropsWithChildren<Revi
           <ScannedField name="total" {...fieldProps} style={columnStyle} />
           <ScannedField name="tax" {...fieldProps} style={columnStyle} />
         </View>
-        <View style={pairStyle}>
+        <View style={[pairStyle, hasAlignedBoxes && styles.bottomAligned]}>
           <CurrencyField receiptForm={receiptForm} style={columnStyle} />
           <CategoryField receiptForm={receiptForm} style={columnStyle} />
         </View>
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
   pair: { gap: SPACING.md },
   row: { flexDirection: 'row' },
+  bottomAligned: { alignItems: 'flex-end' },
   column: { flex: 1 },
 });

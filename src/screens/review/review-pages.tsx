@@ -3,10 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ScannedFieldName } from '../../model/field-candidates';
 import type { Point } from '../../model/geometry';
-import { FIELD_LABELS } from '../../model/receipt-form';
-import { Button } from '../../ui/button';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { IconButton } from '../../ui/icon-button';
+import { useIsLargeText } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import type { Review } from '../../workflows/review/load-review';
 import { readTappedValue } from '../../workflows/review/read-tapped-value';
@@ -14,6 +12,7 @@ import { PagePager } from '../shared/page-pager';
 import type { AppNavigation } from '../shared/routes';
 import { useServices } from '../shared/services';
 import { useAction } from '../shared/use-action';
+import { PageCaption } from './page-caption';
 import type { ActiveField } from './use-active-field';
 import type { ReceiptForm } from './use-receipt-form';
 
@@ -30,20 +29,13 @@ interface ReviewPagesProps {
   activeField: ActiveField;
 }
 
-function getCaption({ images, attachment }: Review, activeName: ScannedFieldName | null): string {
-  if (activeName !== null) return `Tap a line on the receipt to fill ${FIELD_LABELS[activeName]}`;
-  if (attachment && attachment.pageCount > images.length) {
-    return `${images.length} of ${attachment.pageCount} pages shown. The whole PDF is kept.`;
-  }
-  return 'Tap a field to see where it was read';
-}
-
 export function ReviewPages({ review, receiptForm, activeField }: ReviewPagesProps) {
   const { images, receipt } = review;
   const { name, source } = activeField;
   const services = useServices();
   const navigation = useNavigation<AppNavigation>();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isLargeText = useIsLargeText();
   const pageIndex = Math.min(activeField.pageIndex, images.length - 1);
   const image = images[pageIndex];
 
@@ -55,7 +47,10 @@ export function ReviewPages({ review, receiptForm, activeField }: ReviewPagesPro
     else showToast(NO_VALUE_MESSAGES[name]);
   }, "Couldn't read that line");
 
-  if (!image) return null;
+  const isTypingNote = isKeyboardVisible && name === null;
+  if (!image || isTypingNote) return null;
+  // With large text, the hint for an active field would take the room that the field needs.
+  const hasCaption = name === null || !isLargeText;
   return (
     <>
       <PagePager
@@ -68,24 +63,22 @@ export function ReviewPages({ review, receiptForm, activeField }: ReviewPagesPro
         style={isKeyboardVisible ? styles.strip : styles.pager}
       >
         {image.originalPath !== null && (
-          <Button
+          <IconButton
+            icon="crop"
             label="Adjust"
-            variant="text"
+            hasCaption={!isLargeText}
             onPress={() =>
               navigation.navigate('Adjust', { receiptId: receipt.id, imageId: image.id })
             }
           />
         )}
       </PagePager>
-      <Text variant="caption" color="inkSoft" style={styles.caption}>
-        {getCaption(review, name)}
-      </Text>
+      {hasCaption && <PageCaption review={review} activeName={name} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: { height: '30%' },
+  pager: { height: '28%' },
   strip: { height: '22%' },
-  caption: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs, textAlign: 'center' },
 });

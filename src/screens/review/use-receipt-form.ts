@@ -1,5 +1,5 @@
 import { useForm } from '@tanstack/react-form';
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { getLocalDay } from '../../model/day';
 import { createFormSuggestion, filterOcrFields } from '../../model/form-suggestion';
@@ -52,14 +52,17 @@ export function useReceiptForm(review: Review) {
     return parseFormValues(form.state.values, context);
   }
 
+  // The edits are not in the key, because subscribing to them would render on every keystroke.
   const { data: relatedToEdits } = useQuery({
     queryKey: [...RELATED_QUERY_KEY, receipt],
     queryFn: () => {
       if (!form.state.isDirty) return null;
-      const store = getEditedValues().store ?? receipt.store;
-      return findRelatedReceipts(db, { ...receipt, ...parseValues('draft').fields, store });
+      const { fields } = parseValues('draft');
+      // An unedited store may show a remembered name, which must not be looked up in turn.
+      const store = 'store' in getEditedValues() ? fields.store : receipt.store;
+      return findRelatedReceipts(db, { ...receipt, ...fields, store });
     },
-    placeholderData: keepPreviousData,
+    placeholderData: (previousData) => previousData ?? null,
     gcTime: 0,
   });
   const { rememberedStore, duplicate } = relatedToEdits ?? review;

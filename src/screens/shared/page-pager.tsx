@@ -11,7 +11,7 @@ import type { Frame, Point, Size } from '../../model/geometry';
 import type { ReceiptImage } from '../../model/receipt-image';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING, usePalette } from '../../ui/theme';
+import { RADIUS, SPACING, useIsLargeText, usePalette } from '../../ui/theme';
 import { ZoomablePage, type ZoomablePageHandle } from './zoomable-page';
 
 const ZOOM_FACTOR = 2;
@@ -45,9 +45,11 @@ function ControlGroup({ style, children }: PropsWithChildren<{ style: ViewStyle 
 export function PagePager(props: PropsWithChildren<PagePagerProps>) {
   const { images, pageIndex, onPageIndexChange, hasControls = true, children } = props;
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const pageRef = useRef<ZoomablePageHandle>(null);
   const [viewport, setViewport] = useState<Size | null>(null);
   const image = images[pageIndex];
+  const pagePosition = `${pageIndex + 1} of ${images.length}`;
   const hasPreviousPage = pageIndex > 0;
   const hasNextPage = pageIndex < images.length - 1;
 
@@ -81,7 +83,7 @@ export function PagePager(props: PropsWithChildren<PagePagerProps>) {
         <>
           <ControlGroup style={styles.topRight}>
             <Text aria-live="polite" variant="caption" isAmount style={styles.pageNumber}>
-              Page {pageIndex + 1} of {images.length}
+              {isLargeText ? pagePosition : `Page ${pagePosition}`}
             </Text>
           </ControlGroup>
           <ControlGroup style={styles.bottomRight}>

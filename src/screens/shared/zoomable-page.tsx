@@ -113,11 +113,14 @@ export function ZoomablePage(props: ZoomablePageProps) {
 const styles = StyleSheet.create({
   missingMessage: { margin: 'auto' },
   outline: {
-    // The paper in a photo is light in both themes.
+    // Photos look the same in both themes. The light rim shows on dark ones.
     borderColor: LIGHT_PALETTE.pen,
     borderRadius: OUTLINE_PADDING,
     borderWidth: OUTLINE_WIDTH,
     left: 0,
+    outlineColor: LIGHT_PALETTE.paper,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
     position: 'absolute',
     top: 0,
   },

@@ -16,10 +16,12 @@ interface Label {
 
 export interface LabelledAmount extends AmountToken, Label {
   row: TokenRow;
+  /** True when it is marked with another currency than the receipt's. */
+  isForeign?: boolean;
 }
 
 /** A currency code or a tax class beside an amount is not a label. */
-const MAX_MARK_LETTER_COUNT = 3;
+export const MAX_MARK_LETTER_COUNT = 3;
 
 function countSpanLetters(row: TokenRow, { start, end }: Span): number {
   return countLetters(row.foldedText.slice(start, end));
@@ -81,19 +83,7 @@ export function isItemHeading({ keywords }: TokenRow): boolean {
   return keywords.some(({ concepts }) => concepts.includes('itemColumn'));
 }
 
-/** A number that is not written as money counts only at the end of a row, after any price. */
-function canBeMoney(amount: AmountToken, row: TokenRow): boolean {
-  if (amount.form === 'exact') return true;
-  const textAfter = row.foldedText.slice(amount.end);
-  const isIdentifier = /(?:[#*x/]|\d-|\bn[or]\W{0,3})\s?$/.test(
-    row.foldedText.slice(0, amount.start),
-  );
-  return !isIdentifier && !/\d/.test(textAfter) && countLetters(textAfter) <= MAX_MARK_LETTER_COUNT;
-}
-
 /** Gives each amount of `row` the role that the words before, after or above it name. */
 export function labelAmounts(row: TokenRow, rowAbove: TokenRow | undefined): LabelledAmount[] {
-  return row.amounts
-    .filter((amount) => canBeMoney(amount, row))
-    .map((amount) => ({ ...amount, ...findLabel(amount, row, rowAbove), row }));
+  return row.amounts.map((amount) => ({ ...amount, ...findLabel(amount, row, rowAbove), row }));
 }

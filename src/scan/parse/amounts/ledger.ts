@@ -1,9 +1,8 @@
-import { findCurrencyMarks } from '../tokens/currency-marks';
 import type { TokenRow } from '../tokens/tokenize-rows';
-import { labelAmounts, type LabelledAmount } from './label-amounts';
-import type { Role } from './roles';
+import type { LabelledAmount } from './label-amounts';
+import { TOTAL_ROLES, type Role } from './roles';
+import { readRowAmounts } from './row-amounts';
 import { MAX_TAX_RATE } from './tax-rates';
-import { labelTaxColumns } from './tax-table';
 import { isTipSuggestion } from './tip-suggestions';
 
 /** Every amount on the receipt with its role, indexed for the arithmetic checks. */
@@ -33,32 +32,22 @@ export function groupAmounts<Key>(
   return groups;
 }
 
-/** A sign makes a whole number money, and an amount in a second currency is only an equivalent. */
-function applyCurrencyMarks(amounts: LabelledAmount[], row: TokenRow, currency: string) {
-  const marks = findCurrencyMarks(row);
-  const isForeignRow =
-    marks.length > 0 && !marks.some((mark) => mark.currencies.includes(currency));
-  return amounts.flatMap((amount): LabelledAmount[] => {
-    const ownMarks = marks.filter(
-      ({ start, end }) => start <= amount.end + 1 && end >= amount.start - 2,
-    );
-    if (amount.form !== 'exact' && amount.role === 'unlabelled' && ownMarks.length === 0) return [];
-    const isForeign =
-      ownMarks.length > 0
-        ? ownMarks.every((mark) => !mark.currencies.includes(currency))
-        : isForeignRow;
-    return [{ ...amount, isForeign }];
+/** A tax is a small part of the bill, so a large amount with a tax label is a base or a total. */
+function relabelLargeTaxes(amounts: LabelledAmount[]): LabelledAmount[] {
+  const largestSum = amounts
+    .filter(
+      ({ role, form }) => form === 'exact' && [...TOTAL_ROLES, 'subtotal', 'card'].includes(role),
+    )
+    .reduce((largest, { value }) => Math.max(largest, value), 0);
+  return amounts.map((amount) => {
+    if (largestSum === 0 || amount.value <= largestSum / 2) return amount;
+    if (amount.role === 'taxTotal') return { ...amount, role: 'totalWithTax', isApproximate: true };
+    return amount.role === 'tax' ? { ...amount, role: 'net' } : amount;
   });
 }
 
-function readRowAmounts(row: TokenRow, rows: TokenRow[], currency: string): LabelledAmount[] {
-  if (row.amounts.length === 0 || isTipSuggestion(row, rows)) return [];
-  const amounts = applyCurrencyMarks(labelAmounts(row, rows[row.index - 1]), row, currency);
-  return labelTaxColumns(amounts, row, rows);
-}
-
 export function buildLedger(rows: TokenRow[], currency: string): Ledger {
-  const amounts = rows.flatMap((row) => readRowAmounts(row, rows, currency));
+  const amounts = relabelLargeTaxes(rows.flatMap((row) => readRowAmounts(row, rows, currency)));
   const countForm = (form: string) => amounts.filter((amount) => amount.form === form).length;
   const usesDecimals = countForm('exact') * 2 >= countForm('whole');
   const plausibleAmounts = amounts.filter(({ form }) => usesDecimals || form !== 'repaired');

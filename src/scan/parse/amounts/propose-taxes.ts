@@ -1,4 +1,5 @@
 import { defineFeatures, selectStrongest, type Evidence } from '../scoring/evidence';
+import { hasConcept } from '../tokens/keywords';
 import type { LabelledAmount } from './label-amounts';
 import { getAmounts, groupAmounts, isPrintedAs, isWellFormed, type Ledger } from './ledger';
 import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
@@ -23,6 +24,7 @@ interface Subject {
 
 const MAX_OPTION_COUNT = 8;
 const MAX_ROWS_BELOW_SUBTOTAL = 3;
+const TAX_ROLES: Role[] = ['taxTotal', 'tax', 'totalWithTax'];
 const BASE_ROLES: Role[] = ['subtotal', 'net', 'gross', 'amount', ...TOTAL_ROLES];
 
 /** rate × base = tax, with the rate in the tax's own row. */
@@ -54,15 +56,10 @@ function countsTwice(parts: LabelledAmount[]): boolean {
   return parts.some(({ value }) => value * 2 === sum);
 }
 
-/** Two taxes at one rate with different names, as CGST and SGST are. */
-function areTwinTaxes([first, second, ...others]: LabelledAmount[]): boolean {
-  if (!first || !second || others.length > 0 || first.value !== second.value) return false;
-  const [firstLabel = '', secondLabel = ''] = [first, second].map(({ row }) =>
-    row.foldedText.replace(/[^a-z]/g, ''),
-  );
-  return (
-    firstLabel !== secondLabel && /[cs]gst|(?:central|state)gst/.test(firstLabel + secondLabel)
-  );
+/** India's central and state taxes are equal, yet both count. */
+function areTwinTaxes(parts: LabelledAmount[]): boolean {
+  const centralParts = parts.filter(({ row }) => /c(?:entral)?\W*g\W*s\W*t/.test(row.foldedText));
+  return centralParts.length * 2 === parts.length;
 }
 
 const findEvidence = defineFeatures<Subject>('tax', {
@@ -70,7 +67,13 @@ const findEvidence = defineFeatures<Subject>('tax', {
   taxTotalLabel: [4.5, hasAny(({ role }) => role === 'taxTotal')],
   taxColumn: [3.5, hasAny(({ role, origin }) => role === 'tax' && origin === 'table')],
   includedLabel: [2, hasAny(({ role }) => role === 'totalWithTax')],
-  unlabelled: [-3, hasOnly(({ role }) => role === 'unlabelled')],
+  unlabelled: [-3, hasOnly(({ role }) => !TAX_ROLES.includes(role))],
+  besideTaxWord: [
+    1.5,
+    hasOnly(
+      ({ role, row }) => !TAX_ROLES.includes(role) && hasConcept(row.keywords, 'tax', 'including'),
+    ),
+  ],
   approximateLabel: [-2, hasOnly(({ isApproximate }) => isApproximate)],
   wordyLabel: [-1, hasOnly(({ unknownLetterCount }) => unknownLetterCount > 10)],
   labelAbove: [-1.5, hasOnly(({ origin }) => origin === 'above')],
@@ -88,6 +91,17 @@ const findEvidence = defineFeatures<Subject>('tax', {
   ],
   printedSum: [2.5, ({ amounts, sum }) => amounts.length > 0 && sum !== undefined],
   unprintedSum: [4, isUnprintedSum(() => true)],
+  sumLeavesOutPart: [
+    -2,
+    ({ amounts, sum, allParts }) =>
+      amounts.length === 0 &&
+      allParts.some(({ value }) => !sum?.parts.some((part) => part.value === value)),
+  ],
+  sumWithRepair: [-3, isUnprintedSum((parts) => parts.some(({ form }) => form === 'repaired'))],
+  sumWithRepeats: [
+    -2,
+    isUnprintedSum((parts) => new Set(parts.map(({ value }) => value)).size < parts.length),
+  ],
   sumOfVerifiedParts: [
     3,
     isUnprintedSum(
@@ -105,7 +119,7 @@ const findEvidence = defineFeatures<Subject>('tax', {
     isUnprintedSum((parts) => new Set(parts.map(({ origin }) => origin)).size > 1),
   ],
   sumCountsTwice: [-4, isUnprintedSum((parts) => countsTwice(parts) && !areTwinTaxes(parts))],
-  sumOfTwinTaxes: [4, isUnprintedSum(areTwinTaxes)],
+  sumOfTwinTaxes: [5, isUnprintedSum(areTwinTaxes)],
 });
 
 /** Amounts without a legible label that stand where a tax would, or beside a rate that fits. */
@@ -120,17 +134,27 @@ function findUnlabelledTaxes(ledger: Ledger): LabelledAmount[] {
         isPrintedAs(ledger, subtotal.value + value, ...TOTAL_ROLES, ...PAYMENT_ROLES, 'unlabelled')
       );
     });
-  return (ledger.amountsByRole.get('unlabelled') ?? []).filter(
-    (amount) => amount.value > 0 && (bridgesSubtotal(amount) || matchesOwnRate(amount, ledger)),
+  const unlabelledAmounts = ledger.amountsByRole.get('unlabelled') ?? [];
+  return [...unlabelledAmounts, ...getAmounts(ledger, 'net', 'total', 'amount')].filter(
+    (amount) => {
+      if (amount.origin === 'table') return false;
+      const isBesideTaxWord =
+        amount.form === 'exact' && hasConcept(amount.row.keywords, 'tax', 'including');
+      return (
+        isBesideTaxWord ||
+        (amount.value > 0 && (bridgesSubtotal(amount) || matchesOwnRate(amount, ledger)))
+      );
+    },
   );
 }
 
 /** The printed taxes and their sums that are most likely the tax, before the total is considered. */
 export function proposeTaxes(ledger: Ledger): TaxOption[] {
-  const allParts = listTaxParts(ledger);
-  const sums = listTaxSums(allParts);
+  const possibleParts = listTaxParts(ledger);
+  const allParts = possibleParts.filter((part) => isWellFormed(part, ledger));
+  const sums = listTaxSums(possibleParts);
   const amountsByValue = groupAmounts(
-    [...getAmounts(ledger, 'taxTotal', 'tax', 'totalWithTax'), ...findUnlabelledTaxes(ledger)],
+    [...getAmounts(ledger, ...TAX_ROLES), ...findUnlabelledTaxes(ledger)],
     ({ value }) => value,
   );
   const values = new Set([...amountsByValue.keys(), ...sums.map(({ value }) => value)]);

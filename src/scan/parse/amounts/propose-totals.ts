@@ -1,4 +1,5 @@
 import { defineFeatures, selectStrongest, type Evidence } from '../scoring/evidence';
+import { hasConcept } from '../tokens/keywords';
 import {
   findColumnSums,
   isAfterAdjustment,
@@ -60,6 +61,17 @@ const findPrintEvidence = defineFeatures<Subject>('total', {
   dueLabel: [4, hasRole('due')],
   grossLabel: [1.5, hasRole('gross')],
   amountLabel: [1.5, hasRole('amount')],
+  totalWithItemCount: [
+    2,
+    ({ amounts }) =>
+      amounts.some(
+        ({ role, form, row }) =>
+          role === 'itemCount' &&
+          form === 'exact' &&
+          row.amounts.length > 1 &&
+          hasConcept(row.keywords, 'total'),
+      ),
+  ],
   subtotalLabel: [0.5, hasRole('subtotal')],
   cardLabel: [2.5, hasRole('card')],
   cashLabel: [1, hasRole('cash')],

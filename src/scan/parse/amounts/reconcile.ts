@@ -1,6 +1,6 @@
 import { defineFeatures, type Evidence } from '../scoring/evidence';
 import { listExtraSums } from './arithmetic';
-import { isPrintedAs, type Ledger } from './ledger';
+import { getAmounts, isPrintedAs, type Ledger } from './ledger';
 import { proposeTaxes, type TaxOption } from './propose-taxes';
 import { proposeTotals, type TotalOption } from './propose-totals';
 import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
@@ -29,8 +29,20 @@ function addsUp({ total, tax, extraSums, ledger }: Subject): boolean {
   );
 }
 
+/** The same sum on a till that rounds to 0.05, or to a whole unit, without printing the difference. */
+function addsUpWhenRounded({ total, tax, extraSums, ledger }: Subject): boolean {
+  if (total % 5 !== 0) return false;
+  const tolerance = total % 100 === 0 && tax > 500 ? 50 : 2;
+  return getAmounts(ledger, 'subtotal', 'net').some(
+    ({ value }) =>
+      value !== total &&
+      extraSums.some((extra) => Math.abs(value + tax + extra - total) <= tolerance),
+  );
+}
+
 const findTaxedEvidence = defineFeatures<Subject>('pair', {
   addsUp: [3.5, addsUp],
+  addsUpWhenRounded: [2, (subject) => !addsUp(subject) && addsUpWhenRounded(subject)],
   netIsPrinted: [1, ({ total, tax, ledger }) => ledger.amountsByValue.has(total - tax)],
   matchesRate: [
     2,

@@ -13,7 +13,8 @@ const MAX_PART_COUNT = 40;
 /** The amounts that are labelled as a single tax, or as the tax at one rate. */
 export function listTaxParts(ledger: Ledger): LabelledAmount[] {
   return (ledger.amountsByRole.get('tax') ?? [])
-    .filter((amount) => amount.value > 0 && isWellFormed(amount, ledger) && !amount.isForeign)
+    .filter((amount) => isWellFormed(amount, ledger) || amount.form === 'repaired')
+    .filter(({ value, isForeign }) => value > 0 && !isForeign)
     .slice(-MAX_PART_COUNT);
 }
 
@@ -41,10 +42,14 @@ export function listTaxSums(parts: LabelledAmount[]): TaxSum[] {
   const distinctParts = [...groupAmounts(parts, ({ value }) => value).values()].flatMap((group) =>
     group.slice(0, 1),
   );
-  const groups = [...splitIntoBlocks(parts), distinctParts].flatMap((group) => {
-    // The largest may be the printed sum of the others, or their base.
+  const groups = [...splitIntoBlocks(parts), distinctParts, parts].flatMap((group) => {
+    // The largest may be the printed sum of the others, and a repaired number may be no amount.
     const largestValue = Math.max(...group.map(({ value }) => value));
-    return [group, group.filter(({ value }) => value < largestValue)];
+    return [
+      group,
+      group.filter(({ form }) => form !== 'repaired'),
+      group.filter(({ value }) => value < largestValue),
+    ];
   });
   return groups
     .filter((group) => group.length > 1)

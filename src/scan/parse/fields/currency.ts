@@ -6,44 +6,66 @@ import { hasConcept, type KeywordRow } from '../tokens/keywords';
 import { COUNTRY_CLUES } from '../words/currencies';
 
 interface Vote {
-  mark: CurrencyMark;
+  currencies: string[];
   row: KeywordRow;
   weight: number;
 }
 
 const THRESHOLDS: Thresholds = { fill: 0, trust: 0.7 };
-const VOTE_WEIGHTS = {
-  firstTotal: 4,
-  besideAmount: 1,
-  heading: 1,
-  equivalent: 0.2,
-  straySign: 0.2,
-};
-/** OCR makes signs out of specks, so a foreign currency needs more than a stray one. */
-const MIN_WEIGHT = 1;
+const FIRST_TOTAL_WEIGHT = 6;
+/** OCR makes signs out of specks, so among many prices one sign is not enough. */
+const MIN_WEIGHT = 1.5;
+const MIN_WEIGHT_PER_PRICE = 0.25;
 /** The confidence in the likeliest currency for a sign that the default currency does not use. */
 const GUESS_CONFIDENCE = 0.6;
+
+function weighMark(mark: CurrencyMark, { keywords, foldedText }: KeywordRow): number {
+  const isCode = mark.end - mark.start >= 3;
+  const isLabelled = hasConcept(
+    keywords,
+    'total',
+    'finalTotal',
+    'due',
+    'amount',
+    'currency',
+    'paid',
+    'card',
+    'cash',
+  );
+  if (hasConcept(keywords, 'unrelated')) return 0.2;
+  if (isCode || isLabelled) return 2;
+  if (mark.neighbor === 'price') return 1;
+  if (mark.neighbor === 'number') return 0.4;
+  const isColumnHeading = foldedText.length === 1 || hasConcept(keywords, 'itemColumn', 'net');
+  return isColumnHeading && mark.currencies[0] !== 'USD' ? MIN_WEIGHT : 0;
+}
 
 function collectVotes(rows: KeywordRow[]): Vote[] {
   const firstTotalRow = rows.find(
     (row) => hasConcept(row.keywords, 'total', 'finalTotal', 'due') && /\d/.test(row.text),
   );
-  const getWeight = (mark: CurrencyMark, row: KeywordRow, markIndex: number) => {
-    if (hasConcept(row.keywords, 'unrelated')) return VOTE_WEIGHTS.equivalent;
-    if (row === firstTotalRow && markIndex === 0) return VOTE_WEIGHTS.firstTotal;
-    if (mark.isBesideAmount) return VOTE_WEIGHTS.besideAmount;
-    const isHeading =
-      mark.end - mark.start > 1 ||
-      hasConcept(row.keywords, 'currency', 'amount', 'total', 'itemColumn');
-    return isHeading ? VOTE_WEIGHTS.heading : VOTE_WEIGHTS.straySign;
-  };
   return rows.flatMap((row) =>
-    findCurrencyMarks(row).map((mark, index) => ({
-      mark,
-      row,
-      weight: getWeight(mark, row, index),
-    })),
+    findCurrencyMarks(row).map((mark, index) => {
+      const isOnTotal = row === firstTotalRow && index === 0 && mark.neighbor !== 'none';
+      return {
+        currencies: mark.currencies,
+        row,
+        weight: isOnTotal ? FIRST_TOTAL_WEIGHT : weighMark(mark, row),
+      };
+    }),
   );
+}
+
+/** Adds up the votes for each currency, heaviest first. A shared sign goes by `preferences`. */
+function tallyVotes(votes: Vote[], preferences: string[]) {
+  const tallies = new Map<string, { currency: string; weight: number; row: KeywordRow }>();
+  for (const { currencies, row, weight } of [...votes].sort((a, b) => b.weight - a.weight)) {
+    const currency =
+      [...preferences, ...currencies].find((code) => currencies.includes(code)) ?? '';
+    const tally = tallies.get(currency) ?? { currency, weight: 0, row };
+    tallies.set(currency, { ...tally, weight: tally.weight + weight });
+  }
+  return [...tallies.values()].sort((a, b) => b.weight - a.weight);
 }
 
 function findCluedCurrencies(rows: KeywordRow[]): string[] {
@@ -59,27 +81,25 @@ export function readCurrency(
   rows: KeywordRow[],
   defaultCurrency: string,
 ): FieldReading<string> | null {
-  const votes = collectVotes(rows);
-  const namedCurrencies = votes.flatMap(({ mark }) =>
-    mark.currencies.length === 1 ? mark.currencies : [],
-  );
-  const knownCurrencies = [...new Set([...namedCurrencies, defaultCurrency])];
-  const preferredCurrencies = [...knownCurrencies, ...findCluedCurrencies(rows)];
-  const tallies = new Map<string, { weight: number; row: KeywordRow }>();
-  for (const { mark, row, weight } of votes.sort((a, b) => b.weight - a.weight)) {
-    const preferred = preferredCurrencies.find((code) => mark.currencies.includes(code));
-    const currency = preferred ?? mark.currencies[0] ?? defaultCurrency;
-    const tally = tallies.get(currency) ?? { weight: 0, row };
-    tallies.set(currency, { ...tally, weight: tally.weight + weight });
-  }
+  const votes = collectVotes(rows).filter(({ weight }) => weight > 0);
+  if (votes.length === 0) return null;
+  const priceCount = rows.filter(({ foldedText }) => /\d[.,]\d\d/.test(foldedText)).length;
+  const minWeight = Math.min(MIN_WEIGHT, priceCount * MIN_WEIGHT_PER_PRICE);
+  const namedCurrencies = tallyVotes(
+    votes.filter(({ currencies }) => currencies.length === 1),
+    [],
+  )
+    .filter(({ weight }) => weight >= minWeight)
+    .map(({ currency }) => currency);
+  const knownCurrencies = [...namedCurrencies, defaultCurrency];
   const weightSum = votes.reduce((sum, { weight }) => sum + weight, 0);
-  const candidates = [...tallies]
-    .filter(([, { weight }]) => weight >= MIN_WEIGHT)
-    .sort(([, a], [, b]) => b.weight - a.weight)
-    .map(([value, { weight, row }]) => {
-      const isGuess = !knownCurrencies.includes(value) && value !== 'GBP';
+  const candidates = tallyVotes(votes, [...knownCurrencies, ...findCluedCurrencies(rows)])
+    .filter(({ weight }) => weight >= minWeight)
+    .map(({ currency, weight, row }) => {
+      // Outside the few places with their own pound, `£` has one meaning.
+      const isGuess = !knownCurrencies.includes(currency) && currency !== 'GBP';
       const probability = (weight / weightSum) * (isGuess ? GUESS_CONFIDENCE : 1);
-      return { value, source: createSourceLine(row), probability };
+      return { value: currency, source: createSourceLine(row), probability };
     });
   return createFieldReading(candidates, THRESHOLDS);
 }

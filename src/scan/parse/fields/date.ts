@@ -75,6 +75,15 @@ function isConfirmed({ token, day, dates }: Subject): boolean {
   );
 }
 
+/** Car parks and hotels print when a stay began and ended, and are paid at its end. */
+function isLastOfStay({ day, row, dates }: Subject): boolean {
+  const timedDays = dates.filter((date) => date.row.hasTime).map((date) => date.day);
+  const isEarlierInMonth = (other: Day) => other < day && other.slice(0, 7) === day.slice(0, 7);
+  return (
+    row.hasTime && timedDays.every((other) => other <= day) && timedDays.some(isEarlierInMonth)
+  );
+}
+
 function contradictsSetting({ token, day, context }: Subject): boolean {
   if (token.hasMonthName || context.dateFormat === 'ymd') return false;
   const orders = token.readings.filter((reading) => reading.day === day).map(({ order }) => order);
@@ -98,6 +107,7 @@ const findEvidence = defineFeatures<Subject>('date', {
     1,
     ({ row, rows }) => !row.hasTime && [-1, 1].some((step) => rows[row.index + step]?.hasTime),
   ],
+  lastOfStay: [1, isLastOfStay],
   besidePrice: [-1, ({ row }) => getPrices(row).length > 0],
   inSentence: [-1, (subject) => countCellLetters(subject) > 22],
   inRange: [-2, isInRange],

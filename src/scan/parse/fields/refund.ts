@@ -12,7 +12,7 @@ function hasRefundTitle(row: TokenRow): boolean {
   return row.cells.some((cell) => {
     const keyword = findKeyword(selectKeywords(row, cell), 'refund');
     if (!keyword || keyword.isApproximate || getPrices(row).length > 0) return false;
-    const [textAfter = ''] = row.foldedText.slice(keyword.end, cell.end).split(/\S*\d/);
+    const textAfter = row.foldedText.slice(keyword.end, cell.end).replace(/\S*\d\S*/g, '');
     return (
       countLetters(row.foldedText.slice(cell.start, keyword.start)) === 0 &&
       countLetters(textAfter) <= MAX_EXTRA_LETTER_COUNT &&

@@ -8,23 +8,25 @@ import {
   type Proposal,
   type Thresholds,
 } from '../scoring/rank-proposals';
-import { extractName } from '../store/extract-name';
+import { extractName, shortenName } from '../store/extract-name';
 import { isStreetLine } from '../store/line-kinds';
 import {
   createName,
   followsIntro,
-  followsSellerLabel,
-  isPlainText,
+  getBoilerplateShare,
+  isDataLine,
   isPricedRow,
   listWrappedNames,
   type Name,
 } from '../store/list-names';
 import {
-  findPlacementEvidence,
+  findDomainEvidence,
+  findMentionEvidence,
   resemblesDomain,
-  summarizePage,
-  type PageSummary,
-} from '../store/placement-evidence';
+} from '../store/mention-evidence';
+import { summarizePage, type PageSummary } from '../store/page-summary';
+import { followsPartyLabel } from '../store/parties';
+import { findInvoiceEvidence, findPlacementEvidence } from '../store/placement-evidence';
 import { buildSegments } from '../store/segments';
 import { findDomainNames } from '../store/web-domains';
 import { findWordingEvidence, hasLegalSuffix } from '../store/wording-evidence';
@@ -32,6 +34,7 @@ import { hasConcept } from '../tokens/keywords';
 import type { TokenRow } from '../tokens/tokenize-rows';
 
 const THRESHOLDS: Thresholds = { fill: 0.03, trust: 0.5 };
+const MAX_BOILERPLATE_SHARE = 0.6;
 const HEADER_ROW_COUNT = 14;
 /** A long document names its sender on its first page or at its end. */
 const LEADING_ROW_COUNT = 120;
@@ -41,7 +44,8 @@ const TRAILING_ROW_COUNT = 40;
 function isWorthScoring(name: Name, page: PageSummary): boolean {
   const { row, below } = name.firstLine.segment;
   if (row.index < HEADER_ROW_COUNT) return true;
-  if (followsIntro(name.firstLine) || followsSellerLabel(name.firstLine)) return true;
+  if (followsIntro(name.firstLine) || followsPartyLabel(name.firstLine.segment, 'seller'))
+    return true;
   if (isPricedRow(row)) return false;
   return (
     hasLegalSuffix(name) ||
@@ -61,6 +65,16 @@ function createCandidate({ text, lines, firstLine }: Name): Candidate<string> {
   return { value: text, source };
 }
 
+function proposeName(name: Name, page: PageSummary): Proposal<string> {
+  const evidence = [
+    ...findWordingEvidence(name),
+    ...findPlacementEvidence({ name, page }),
+    ...findMentionEvidence({ name, page }),
+    ...(page.isInvoiceWide ? findInvoiceEvidence({ name, page }) : []),
+  ];
+  return { candidate: createCandidate(name), evidence };
+}
+
 export function proposeStores(rows: TokenRow[]): Proposal<string>[] {
   const segments = buildSegments(
     rows.filter(
@@ -70,19 +84,33 @@ export function proposeStores(rows: TokenRow[]): Proposal<string>[] {
   const lineNames = segments
     .flatMap((segment) => extractName(segment) ?? [])
     .map((line) => createName(line));
-  const plainNames = lineNames.filter(isPlainText);
+  const textNames = lineNames.filter(
+    (name) => !isPricedRow(name.firstLine.segment.row) && !isDataLine(name),
+  );
+  const plainNames = textNames.filter((name) => getBoilerplateShare(name) < MAX_BOILERPLATE_SHARE);
   const domainNames = findDomainNames(segments).map((line) => createName(line));
+  const domainKeys = domainNames.map(({ key }) => key);
   const page = summarizePage(segments, plainNames, domainNames);
-  const printedNames = [
-    ...lineNames,
-    ...listWrappedNames(plainNames.filter(({ firstLine }) => !isPricedRow(firstLine.segment.row))),
+
+  const fullNames = lineNames.filter((name) => isWorthScoring(name, page));
+  const names = [
+    ...fullNames,
+    ...fullNames
+      .flatMap(({ firstLine }) => shortenName(firstLine, domainKeys))
+      .map((line) => createName(line)),
+    ...listWrappedNames(fullNames, textNames),
   ];
-  const names = [...printedNames.filter((name) => isWorthScoring(name, page)), ...domainNames];
-  const proposals = names.map((name) => ({
-    candidate: createCandidate(name),
-    evidence: [...findWordingEvidence(name), ...findPlacementEvidence({ name, page })],
-  }));
-  return [...proposals, proposeAbsence('store', 0)];
+  const domainProposals = domainNames
+    .filter(({ key }, index) => domainKeys.indexOf(key) === index)
+    .map((name) => ({
+      candidate: createCandidate(name),
+      evidence: findDomainEvidence({ name, page }),
+    }));
+  return [
+    ...names.map((name) => proposeName(name, page)),
+    ...domainProposals,
+    proposeAbsence('store', 0.5),
+  ];
 }
 
 export function chooseStore(proposals: Proposal<string>[]): FieldReading<string> | null {

@@ -1,8 +1,8 @@
 import { MAX_STORE_LENGTH } from '../../../model/receipt';
-import { countLetters } from '../layout/normalize-text';
+import { countLetters, createTextKey } from '../layout/normalize-text';
 import type { Span } from '../layout/row';
 import { findKeyword, hasConcept, selectKeywords, type Keyword } from '../tokens/keywords';
-import { findPartyLabel } from './line-kinds';
+import { findPartyLabel } from './parties';
 import type { Segment } from './segments';
 
 /** The part of a segment that can be the name of a business. */
@@ -10,22 +10,27 @@ export interface NameLine extends Span {
   segment: Segment;
   text: string;
   keywords: Keyword[];
+  /** True when more words follow that may also belong to the name. */
+  isShortened: boolean;
 }
 
 /** What follows a name on its line. */
 const NAME_ENDINGS = [
   /\s?(?:\b(?:store|str|unit|no|nr)\W{0,2})?#\s?[\do]/, // A branch number
-  /\s(?:store|no|nr)\W{0,2}\d+$/,
+  /\s(?:store|no|nr|reg)\W{0,2}\d+$/,
   /[\s-]+\d{3,}\W*$/,
   /\s?\([^()]*\d{4}/, // A company number
   /\s[a-z]{0,2}\d{5,}/,
   /\s\(?\d{3}[\s).-]+\d{3}[\s.-]\d{4}/, // A phone number
-  /(?:\s[-|*/]\s|\s?[·•]\s?|,\s?)(?=.*\d)/, // An address
-  /!/,
+  /(?:\s[-|*/]\s|\s?[·•]\s?|,\s?(?! ?(?:inc|llc|ltd)\b))(?=.*\d)/, // An address
+  /!(?![a-z])/,
 ];
+/** What may follow a name: a place, a number, a remark or the next cell. */
+const POSSIBLE_ENDING = /,|\s[-@|/]\s|\s?[(:]|\s(?=\d+\b)|\t/g;
 const LEADING_DECORATION =
   /^(?:#\d+\s|\d{5,}\s|(?:copyright )?20\d\d\s|[^a-z\d&(\u0370-\u1fff\u3040-\ud7ff])+/;
-const TRAILING_DECORATION = /[^a-z\d).&\u0370-\u1fff\u3040-\ud7ff]+$|\s\W+$/;
+const TRAILING_DECORATION = /\s[^a-z\d&\u0370-\ud7ff]+$|[^a-z\d).&\u0370-\u1fff\u3040-\ud7ff]+$/;
+const MAX_SHORTENED_COUNT = 3;
 
 function findNameStart(segment: Segment): number {
   const label = findKeyword(segment.keywords, 'storeIntro') ?? findPartyLabel(segment, 'seller');
@@ -34,39 +39,83 @@ function findNameStart(segment: Segment): number {
   return start + (LEADING_DECORATION.exec(text)?.[0].length ?? 0);
 }
 
-function findNameEnd({ row, end: segmentEnd, keywords }: Segment, start: number): number {
-  const text = row.foldedText.slice(start, segmentEnd);
-  const endings = [
-    ...NAME_ENDINGS.map((pattern) => start + text.search(pattern)),
-    ...keywords
-      .filter(
-        (keyword) =>
-          hasConcept([keyword], 'contact', 'registration') &&
-          /\d|www/.test(row.foldedText.slice(keyword.start, segmentEnd)),
-      )
-      .map((keyword) => keyword.start),
-  ];
-  const end = Math.min(segmentEnd, ...endings.filter((offset) => offset > start));
-  return start + row.foldedText.slice(start, end).replace(TRAILING_DECORATION, '').length;
+/** The end of the first run of legal suffixes: `GmbH & Co. KG`. */
+function findSuffixEnd({ keywords }: Segment, start: number): number | undefined {
+  const suffixes = keywords.filter(
+    (word) => word.start > start && hasConcept([word], 'legalSuffix'),
+  );
+  const [first] = suffixes.filter((word) => word.end - word.start > 2 && !word.isApproximate);
+  return (
+    first &&
+    suffixes.reduce(
+      (end, word) => (word.start <= end + 4 ? Math.max(end, word.end) : end),
+      first.end,
+    )
+  );
 }
 
-/** Joins letter-spaced words (`O A K`), and drops a full stop that ends no abbreviation. */
+function findNameEnd(segment: Segment, start: number): number {
+  const { foldedText } = segment.row;
+  const text = foldedText.slice(start, segment.end);
+  const suffixEnd = findSuffixEnd(segment, start) ?? segment.end;
+  const detailStarts = segment.keywords
+    .filter((keyword) => hasConcept([keyword], 'contact', 'registration'))
+    .map((keyword) => keyword.start)
+    .filter((offset) => /\d|www/.test(foldedText.slice(offset, segment.end)));
+  const endings = [
+    ...NAME_ENDINGS.map((pattern) => start + text.search(pattern)),
+    ...detailStarts,
+    suffixEnd + (/^\.?\)?/.exec(foldedText.slice(suffixEnd))?.[0].length ?? 0),
+  ];
+  return Math.min(segment.end, ...endings.filter((offset) => offset > start));
+}
+
+/** Joins letter-spaced words (`O A K`), repairs `DEP0T`, and drops a sentence's full stop. */
 function tidyName(text: string): string {
   return text
     .replace(/(?<!\S)(?:[A-Z] ){2,}[A-Z](?!\S)/g, (letters) => letters.replaceAll(' ', ''))
-    .replace(/(?<=[^\s.]{5})\.+$/, '');
+    .replace(/(?<=[A-Z])[01](?=[A-Z])/g, (digit) => (digit === '0' ? 'O' : 'I'))
+    .replace(/(?<=[A-Za-z])[01](?=[a-z])/g, (digit) => (digit === '0' ? 'o' : 'l'))
+    .replace(/(?<=[^\s.]{5})\.+$/, '')
+    .replace(/^\(([^()]*)\)$|^([^()]*)\)$/, '$1$2');
 }
 
 export function truncateName(name: string): string {
-  return name.slice(0, MAX_STORE_LENGTH).replace(/[\s\ud800-\udbff]+$/, '');
+  return name
+    .slice(0, MAX_STORE_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+}
+
+function createNameLine(segment: Segment, span: Span, isShortened: boolean): NameLine | null {
+  const { row } = segment;
+  const { start } = span;
+  const foldedName = row.foldedText.slice(start, span.end).replace(TRAILING_DECORATION, '');
+  if (countLetters(foldedName) < 2) return null;
+  const end = start + foldedName.length;
+  const text = truncateName(tidyName(row.text.slice(start, end)));
+  return { segment, start, end, text, keywords: selectKeywords(row, { start, end }), isShortened };
 }
 
 /** Strips greetings, labels, branch numbers and decoration. Null when no word remains. */
 export function extractName(segment: Segment): NameLine | null {
-  const { row } = segment;
   const start = findNameStart(segment);
-  const end = findNameEnd(segment, start);
-  if (countLetters(row.foldedText.slice(start, end)) < 2) return null;
-  const text = truncateName(tidyName(row.text.slice(start, end)));
-  return { segment, start, end, text, keywords: selectKeywords(row, { start, end }) };
+  return createNameLine(segment, { start, end: findNameEnd(segment, start) }, false);
+}
+
+/** The leading words of `line`, up to a separator or as far as they spell one of `domainKeys`. */
+export function shortenName({ segment, start, end }: NameLine, domainKeys: string[]): NameLine[] {
+  const text = segment.row.foldedText.slice(start, end);
+  const domainEndings =
+    domainKeys.length === 0
+      ? []
+      : [...text.matchAll(/ /g)].filter(({ index }) =>
+          domainKeys.includes(createTextKey(text.slice(0, index))),
+        );
+  const lengths = new Set(
+    [...domainEndings, ...text.matchAll(POSSIBLE_ENDING)].map(({ index }) => index),
+  );
+  return [...lengths]
+    .slice(0, MAX_SHORTENED_COUNT)
+    .flatMap((length) => createNameLine(segment, { start, end: start + length }, true) ?? []);
 }

@@ -2,14 +2,7 @@ import { countLetters, createTextKey, foldCharacters } from '../layout/normalize
 import { hasConcept, type Keyword } from '../tokens/keywords';
 import { getPrices, type TokenRow } from '../tokens/tokenize-rows';
 import { extractName, truncateName, type NameLine } from './extract-name';
-import {
-  findPartyLabel,
-  isAddressLine,
-  isBareLabel,
-  isBesideLabel,
-  isContactLine,
-  isRegistrationLine,
-} from './line-kinds';
+import { isAddressLine, isContactLine, isRegistrationLine } from './line-kinds';
 import { getLineDistance, type Segment } from './segments';
 
 /** A possible name of the store, on one line or wrapped over several. */
@@ -49,14 +42,6 @@ export function followsIntro({ segment }: NameLine): boolean {
   return above !== undefined && hasConcept(above.keywords, 'storeIntro') && !extractName(above);
 }
 
-export function followsSellerLabel({ segment }: NameLine): boolean {
-  return (
-    findPartyLabel(segment, 'seller') !== null ||
-    isBesideLabel(segment, 'seller') ||
-    (segment.above !== undefined && isBareLabel(segment.above, 'seller'))
-  );
-}
-
 export function hasTransactionData({ row, start, end, foldedText }: Segment): boolean {
   const tokens = [...row.dates, ...getPrices(row)];
   return (
@@ -68,39 +53,46 @@ export function hasTransactionData({ row, start, end, foldedText }: Segment): bo
 export function getBoilerplateShare({ lines, foldedText }: Name): number {
   const letterCounts = lines.flatMap(({ keywords, segment }) =>
     keywords
-      .filter((keyword) => !hasConcept([keyword], 'businessType', 'legalSuffix', 'street'))
+      .filter(
+        (keyword) => !hasConcept([keyword], 'businessType', 'legalSuffix', 'street', 'country'),
+      )
+      .filter((keyword) => !keyword.isApproximate || hasConcept([keyword], 'title', 'greeting'))
       .map(({ start, end }) => countLetters(segment.row.foldedText.slice(start, end))),
   );
   return Math.min(1, letterCounts.reduce((a, b) => a + b, 0) / countLetters(foldedText));
 }
 
-/** Whether nothing marks `name` as another kind of line. */
-export function isPlainText(name: Name): boolean {
+/** Whether `name` is an address, a phone number, a date or the like. */
+export function isDataLine(name: Name): boolean {
+  const { segment } = name.firstLine;
   return (
-    getBoilerplateShare(name) < 0.6 &&
-    !hasTransactionData(name.firstLine.segment) &&
-    !isAddressLine(name) &&
-    !isContactLine(name) &&
-    !isRegistrationLine(name)
+    hasTransactionData(segment) ||
+    isAddressLine(name) ||
+    isContactLine(name) ||
+    isRegistrationLine(name)
   );
+}
+
+export function isWrappable(upper: Segment, lower: Segment): boolean {
+  return getLineDistance(upper, lower) <= MAX_WRAPPED_LINE_DISTANCE;
 }
 
 export function isPricedRow(row: TokenRow): boolean {
   return getPrices(row).some(({ end }) => end >= row.text.length - 5);
 }
 
-/** The names that start with one of `names` and continue on the lines below it. */
-export function listWrappedNames(names: Name[]): Name[] {
-  const lineBySegment = new Map(names.map(({ firstLine }) => [firstLine.segment, firstLine]));
+/** The names that start with one of `names` and continue below it, all in `textNames`. */
+export function listWrappedNames(names: Name[], textNames: Name[]): Name[] {
+  const lineBySegment = new Map(textNames.map(({ firstLine }) => [firstLine.segment, firstLine]));
   const extendName = (name: Name): Name[] => {
     const { segment } = name.lastLine;
     const nextLine = segment.below && lineBySegment.get(segment.below);
     if (!nextLine || name.lines.length === MAX_WRAPPED_LINE_COUNT) return [];
-    if (getLineDistance(segment, nextLine.segment) > MAX_WRAPPED_LINE_DISTANCE) return [];
+    if (!isWrappable(segment, nextLine.segment)) return [];
     const longerName = createName(name.firstLine, ...name.lines.slice(1), nextLine);
     return longerName.text.length > MAX_WRAPPED_LENGTH
       ? []
       : [longerName, ...extendName(longerName)];
   };
-  return names.flatMap(extendName);
+  return names.filter(({ firstLine }) => lineBySegment.has(firstLine.segment)).flatMap(extendName);
 }

@@ -1,86 +1,16 @@
-import { countLetters, createTextKey } from '../layout/normalize-text';
 import { defineFeatures } from '../scoring/evidence';
-import { selectKeywords } from '../tokens/keywords';
-import {
-  isAddressLine,
-  isContactLine,
-  isInCustomerBlock,
-  isRegistrationLine,
-  isStreetLine,
-} from './line-kinds';
-import { followsIntro, followsSellerLabel, isPricedRow, type Name } from './list-names';
+import { hasConcept, selectKeywords } from '../tokens/keywords';
+import { isAddressLine, isContactLine, isRegistrationLine, isStreetLine } from './line-kinds';
+import { isPricedRow, isWrappable, type Name } from './list-names';
+import type { NameOnPage } from './page-summary';
+import { listBlockBelow } from './parties';
 import { listNeighbors, type Segment } from './segments';
+import { hasLegalSuffix } from './wording-evidence';
 
-export type PageSummary = ReturnType<typeof summarizePage>;
-
-interface Subject {
-  name: Name;
-  page: PageSummary;
-}
-
-const MIN_MATCH_LENGTH = 4;
-
-/** `plainNames` are the single lines that are not an address, a phone number or the like. */
-export function summarizePage(segments: Segment[], plainNames: Name[], domainNames: Name[]) {
-  const heights = segments.map(({ height }) => height).sort((a, b) => a - b);
-  const findRowIndex = (test: (segment: Segment) => boolean) =>
-    segments.find(test)?.row.index ?? Infinity;
-  const wordNames = plainNames.filter(({ foldedText }) =>
-    /[a-z]{3}|[a-z]&[a-z]|[^ -~]{2}/.test(foldedText),
-  );
-  const left = Math.min(...segments.map((segment) => segment.left));
-  const right = Math.max(...segments.map((segment) => segment.right));
-  return {
-    medianHeight: heights[Math.floor(heights.length / 2)] ?? 1,
-    centerX: (left + right) / 2,
-    width: right - left,
-    firstPriceRowIndex: findRowIndex(({ row }) => isPricedRow(row)),
-    firstStreetRowIndex: findRowIndex(isStreetLine),
-    leadingSegments: wordNames.slice(0, 6).map(({ firstLine }) => firstLine.segment),
-    segmentKeys: segments.map((segment) => ({ segment, key: createTextKey(segment.foldedText) })),
-    domainNames,
-    introducedKeys: plainNames
-      .filter(({ firstLine }) => followsIntro(firstLine))
-      .map(({ key }) => key),
-    customerKeys: plainNames
-      .filter(({ firstLine }) => isInCustomerBlock(firstLine.segment))
-      .map(({ key }) => key),
-  };
-}
-
-function countOtherMentions({ name, page }: Subject, text: string): number {
-  if (countLetters(text) < MIN_MATCH_LENGTH) return 0;
-  return page.segmentKeys.filter(
-    ({ segment, key }) =>
-      key.includes(text) && !name.lines.some((line) => line.segment === segment),
-  ).length;
-}
-
-function sharesStart(a: string, b: string): boolean {
-  const length = Math.min(a.length, b.length, 7);
-  return length >= 3 && a.slice(0, length) === b.slice(0, length);
-}
-
-function listDomainKeys({ name, page }: Subject): string[] {
-  return page.domainNames
-    .filter(
-      ({ firstLine }) =>
-        !page.domainNames.includes(name) && firstLine.segment !== name.firstLine.segment,
-    )
-    .map(({ key }) => key);
-}
-
-export function resemblesDomain(subject: Subject): boolean {
-  const key = subject.name.key.replace(/^the/, '');
-  return listDomainKeys(subject).some(
-    (domain) =>
-      sharesStart(domain.replace(/^the/, ''), key) ||
-      (key.length > MIN_MATCH_LENGTH && domain.includes(key)),
-  );
-}
+const ADDRESS_BLOCK_LINE_COUNT = 7;
 
 function hasLineBelow(count: number, test: (segment: Segment) => boolean) {
-  return ({ name }: Subject) => listNeighbors(name.lastLine.segment, 'below', count).some(test);
+  return ({ name }: NameOnPage) => listNeighbors(name.lastLine.segment, 'below', count).some(test);
 }
 
 /** The rest of the name's line, such as the address in a letterhead. */
@@ -89,70 +19,121 @@ function getTextAfter({ lastLine: { segment, end } }: Name) {
   return { foldedText: segment.row.foldedText.slice(end, segment.end), keywords };
 }
 
-function getRelativeSize({ name, page }: Subject): number {
+function getRelativeSize({ name, page }: NameOnPage): number {
   const heightSum = name.lines.reduce((sum, { segment }) => sum + segment.height, 0);
   return Math.max(-1, Math.min(1.2, Math.log2(heightSum / name.lines.length / page.medianHeight)));
 }
 
-function isCentered({ name, page }: Subject): boolean {
+function isCentered({ name, page }: NameOnPage): boolean {
   const { left, right } = name.firstLine.segment;
   return Math.abs((left + right) / 2 - page.centerX) < page.width * 0.1;
 }
 
-function getRowIndex({ name }: Subject): number {
+function getRowIndex({ name }: NameOnPage): number {
   return name.firstLine.segment.row.index;
 }
 
-/** What the position of a name, and the rest of the receipt, say about it. */
-export const findPlacementEvidence = defineFeatures<Subject>('store', {
-  firstText: [2, ({ name, page }) => name.firstLine.segment === page.leadingSegments[0]],
-  secondText: [0.7, ({ name, page }) => name.firstLine.segment === page.leadingSegments[1]],
+/** Whether `upper` and `lower` look like two lines of one logo: large, and of one size. */
+function isOneLogo({ page }: NameOnPage, upper?: Segment, lower?: Segment): boolean {
+  if (!upper || !lower || !isWrappable(upper, lower)) return false;
+  const minHeight = Math.min(upper.height, lower.height);
+  return (
+    [upper, lower].every(({ foldedText }) => /^\D{3,14}$/.test(foldedText)) &&
+    minHeight > 1.2 * page.medianHeight &&
+    Math.max(upper.height, lower.height) < 1.4 * minHeight
+  );
+}
+
+/** The line after the name is the first of the address, phone or registration lines. */
+function endsHeading({ name, page }: NameOnPage): boolean {
+  const { below, row } = name.lastLine.segment;
+  if (!below || row.index >= page.firstStreetRowIndex) return false;
+  return isAddressLine(below) || isContactLine(below) || isRegistrationLine(below);
+}
+
+function hasBusinessDetails({ name }: NameOnPage): boolean {
+  return [
+    getTextAfter(name),
+    ...listBlockBelow(name.lastLine.segment, ADDRESS_BLOCK_LINE_COUNT),
+  ].some((line) => isContactLine(line) || isRegistrationLine(line));
+}
+
+/** A footer lists the company beside its register, tax and bank details. */
+function isInLegalFooter({ name }: NameOnPage): boolean {
+  const { segment } = name.firstLine;
+  return (
+    segment.row.index > 15 &&
+    [segment, ...listNeighbors(segment, 'below', 2)].some(({ row }) =>
+      hasConcept(row.keywords, 'registration', 'thirdParty', 'contact'),
+    )
+  );
+}
+
+/** What the position and type size of a name say about it. */
+export const findPlacementEvidence = defineFeatures<NameOnPage>('store', {
+  firstText: [
+    1.5,
+    ({ name, page }) =>
+      name.firstLine.segment.row.index <= (page.leadingSegments[0]?.row.index ?? -1),
+  ],
+  secondText: [0.5, ({ name, page }) => name.firstLine.segment === page.leadingSegments[1]],
   depth: [-0.6, (subject) => Math.log2(1 + Math.min(16, getRowIndex(subject)))],
-  belowFirstPrice: [-1, (subject) => getRowIndex(subject) >= subject.page.firstPriceRowIndex],
   belowFirstStreet: [-0.7, (subject) => getRowIndex(subject) > subject.page.firstStreetRowIndex],
   besidePrice: [-3, ({ name }) => isPricedRow(name.firstLine.segment.row)],
+  amongItems: [
+    -2,
+    ({ name }) =>
+      [name.firstLine.segment.above, name.lastLine.segment.below].some(
+        (line) => line && isPricedRow(line.row),
+      ),
+  ],
   sharesRow: [
     -0.5,
-    ({ name: { firstLine } }) =>
-      firstLine.segment.cells.length < firstLine.segment.row.cells.length,
+    ({ name: { firstLine }, page }) =>
+      !page.isInvoiceWide && firstLine.segment.cells.length < firstLine.segment.row.cells.length,
   ],
-  centered: [0.5, isCentered],
-  size: [1.2, getRelativeSize],
-  largestHeading: [
-    0.5,
-    ({ name, page }) =>
-      page.leadingSegments.every(({ height }) => height <= name.firstLine.segment.height),
+  centered: [0.7, (subject) => !subject.page.isInvoiceWide && isCentered(subject)],
+  size: [0.8, getRelativeSize],
+  logoContinuesAbove: [
+    -1.5,
+    (subject) =>
+      isOneLogo(subject, subject.name.firstLine.segment.above, subject.name.firstLine.segment),
   ],
-  streetDirectlyBelow: [1.2, hasLineBelow(1, isStreetLine)],
-  addressBelow: [0.8, hasLineBelow(3, isAddressLine)],
-  contactBelow: [0.7, hasLineBelow(6, isContactLine)],
+  logoContinuesBelow: [
+    -1.5,
+    (subject) =>
+      isOneLogo(subject, subject.name.lastLine.segment, subject.name.lastLine.segment.below),
+  ],
+  endsHeading: [0.8, endsHeading],
+  streetDirectlyBelow: [0.5, hasLineBelow(1, isStreetLine)],
+  addressBelow: [1, hasLineBelow(4, isAddressLine)],
+  contactBelow: [0.3, hasLineBelow(6, isContactLine)],
   registrationBelow: [1, hasLineBelow(1, isRegistrationLine)],
   streetDirectlyAbove: [
     -1.5,
     ({ name }) => listNeighbors(name.firstLine.segment, 'above', 1).some(isStreetLine),
   ],
-  addressInLine: [2, ({ name }) => isAddressLine(getTextAfter(name))],
-  registrationInLine: [1, ({ name }) => isRegistrationLine(getTextAfter(name))],
-  branchNumber: [0.7, ({ name }) => /^[\s#-]+\d+$/.test(getTextAfter(name).foldedText)],
-  afterIntro: [4, ({ name }) => followsIntro(name.firstLine)],
-  resemblesIntroduced: [
-    1,
-    ({ name, page }) =>
-      !followsIntro(name.firstLine) &&
-      page.introducedKeys.some((key) => sharesStart(key, name.key)),
+  streetInLine: [1.5, ({ name }) => isStreetLine(getTextAfter(name))],
+  postalCodeInLine: [
+    -2,
+    ({ name }) =>
+      isAddressLine(name.lastLine.segment) &&
+      !isStreetLine(getTextAfter(name)) &&
+      !hasLegalSuffix(name),
   ],
-  afterSellerLabel: [5, ({ name }) => followsSellerLabel(name.firstLine)],
-  customer: [
-    -5,
-    ({ name, page }) =>
-      isInCustomerBlock(name.firstLine.segment) || page.customerKeys.includes(name.key),
+  registrationInLine: [1.5, ({ name }) => isRegistrationLine(getTextAfter(name))],
+  branchNumber: [1, ({ name }) => /^[\s#-]+\d+$/.test(getTextAfter(name).foldedText)],
+});
+
+/** An invoice shows two parties. The sender's block has business details; the recipient's has none. */
+export const findInvoiceEvidence = defineFeatures<NameOnPage>('invoice', {
+  legalSuffix: [1, ({ name }) => hasLegalSuffix(name)],
+  businessDetails: [1.5, hasBusinessDetails],
+  senderLine: [
+    2,
+    ({ name }) => isAddressLine(getTextAfter(name)) && isStreetLine(getTextAfter(name)),
   ],
-  repeated: [1.2, (subject) => countOtherMentions(subject, subject.name.key) > 0],
-  startRepeated: [
-    0.7,
-    (subject) => Math.min(2, countOtherMentions(subject, subject.name.key.slice(0, 6))),
-  ],
-  equalsDomain: [1.5, (subject) => listDomainKeys(subject).includes(subject.name.key)],
-  resemblesDomain: [2, resemblesDomain],
-  isDomain: [2.5, ({ name, page }) => page.domainNames.includes(name)],
+  legalFooter: [2.5, (subject) => hasLegalSuffix(subject.name) && isInLegalFooter(subject)],
+  wrapped: [-1.5, ({ name }) => name.lines.length - 1],
+  size: [0.7, getRelativeSize],
 });

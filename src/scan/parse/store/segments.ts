@@ -17,8 +17,10 @@ export interface Segment extends Span {
   previous?: Segment;
 }
 
+/** For double-width type, whose spaces are wider than its lines are high. */
+const MAX_WORD_GAP_CHARACTERS = 3;
 /** In line heights. */
-const MAX_WORD_GAP = 1.8;
+const MAX_WORD_GAP = 1.5;
 const MAX_LINE_DISTANCE = 4;
 /** Other columns can put this many rows between two lines of one column. */
 const MAX_ROW_DISTANCE = 3;
@@ -29,7 +31,9 @@ function splitRow(row: TokenRow): Segment[] {
   for (const [index, cell] of row.cells.entries()) {
     const previous = row.cells[index - 1];
     const height = Math.min(cell.height, previous?.height ?? 0);
-    if (previous && cell.left - previous.right < MAX_WORD_GAP * height) groups.at(-1)?.push(cell);
+    const characterWidth = (cell.right - cell.left) / (cell.end - cell.start);
+    const maxGap = Math.max(MAX_WORD_GAP * height, MAX_WORD_GAP_CHARACTERS * characterWidth);
+    if (previous && cell.left - previous.right < maxGap) groups.at(-1)?.push(cell);
     else groups.push([cell]);
   }
   return groups.slice(0, MAX_SEGMENTS_PER_ROW).map((cells) => {

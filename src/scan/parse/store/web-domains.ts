@@ -1,6 +1,6 @@
 import { createTextKey } from '../layout/normalize-text';
 import type { NameLine } from './extract-name';
-import { isInCustomerBlock } from './line-kinds';
+import { isInCustomerBlock } from './parties';
 import type { Segment } from './segments';
 
 /** After `www.` or `@`, OCR's stray spaces are tolerated; elsewhere a common ending is required. */
@@ -21,7 +21,10 @@ export function findDomainNames(segments: Segment[]): NameLine[] {
       return [];
     const start = segment.start + match.index;
     const end = start + match[0].length;
-    const text = segment.row.text.slice(start, end).replaceAll(' ', '');
-    return [{ segment, start, end, text, keywords: [] }];
+    const text = segment.row.text
+      .slice(start, end)
+      .replaceAll(' ', '')
+      .replace(/^./, (letter) => letter.toUpperCase());
+    return [{ segment, start, end, text, keywords: [], isShortened: false }];
   });
 }

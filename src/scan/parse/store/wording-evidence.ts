@@ -79,6 +79,28 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
     -2,
     ({ foldedText }) => /^(?:&|and |of )|(?:&| and| of|\bthe)$/.test(foldedText),
   ],
+  shortened: [-1.5, ({ lastLine }) => lastLine.isShortened],
+  trailingNumber: [-1, ({ text }) => /\s\d+$/.test(text)],
+  comma: [-1, (name) => name.text.includes(',') && !hasLegalSuffix(name)],
+  webEnding: [-2, ({ foldedText }) => /\. ?(?:com|net|org)\b/.test(foldedText)],
+  possessive: [1, ({ foldedText }) => /[a-z] ?' ?s\b/.test(foldedText)],
+  singleWord: [-0.3, ({ text }) => !text.includes(' ')],
+  upperCase: [0.3, ({ text }) => !/[a-z]/.test(text)],
+  erraticCase: [
+    -1,
+    ({ text }) => /[A-Z]{2}[a-z]|[a-z][A-Z]{2}|\b[a-z][A-Z]|[a-z][A-Z]\b/.test(text),
+  ],
+  lowerCaseWords: [-1, ({ text }) => (text.match(/ [a-z]{3}/g) ?? []).length > 1],
+  wrappedBoilerplate: [
+    -2,
+    ({ lines }) =>
+      lines.length > 1 &&
+      lines.some((line) => hasConcept(line.keywords, 'title', 'metadata', 'greeting')),
+  ],
+  wrappedFragment: [
+    -1.5,
+    ({ lines }) => lines.length > 1 && lines.some(({ text }) => /^[a-z]|^.{0,2}$/.test(text)),
+  ],
   wrapped: [-1, ({ lines }) => lines.length - 1],
   wrappedUnevenly: [-1, hasUnevenLines],
   wrappedRepeat: [-3, repeatsItself],

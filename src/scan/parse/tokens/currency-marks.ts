@@ -6,12 +6,13 @@ import { hasConcept, type KeywordRow } from './keywords';
 export interface CurrencyMark extends Span {
   /** The currencies that are written this way, likeliest first. */
   currencies: string[];
-  isBesideAmount: boolean;
+  /** A `price` has decimals, and a `number` has none. */
+  neighbor: 'price' | 'number' | 'none';
 }
 
 const SIGN_OR_WORD = /(?<![a-z])(?:[a-z]{1,2}\$|[a-z]{2,5}(?![a-z]))|[$€£¥₹₩₪₺₫₱฿₽₴₦円元원]/g;
 const PRICE_BEFORE = /\d[.,] ?(?:\d{2,3}|-)\s?[$)]?\s?$/;
-const PRICE_AFTER = /^[\s.:)$*-]{0,4}\d[\d,.' ]*[.,] ?[\d-]/;
+const PRICE_AFTER = /^[\s.:)$*-]{0,4}[\do]*(?:[,.' ]\d{3})*[.,] ?(?:\d\d|-)/;
 
 function findCurrencies(text: string): string[] {
   const code = text.toUpperCase();
@@ -24,9 +25,17 @@ function readMark(row: KeywordRow, text: string, start: number): CurrencyMark | 
   const end = start + text.length;
   const before = row.foldedText.slice(0, start);
   const after = row.foldedText.slice(end);
+  const isInsideNumber = /\d$/.test(before) && /^\d/.test(after);
+  if (isInsideNumber) return null;
   const isBesideNumber = /\d\s?$/.test(before) || /^[\s.:]{0,2}-?\d/.test(after);
   const isBesidePrice = PRICE_BEFORE.test(before) || PRICE_AFTER.test(after);
-  const mark = { start, end, currencies, isBesideAmount: isBesideNumber || isBesidePrice };
+  const numberNeighbor = isBesideNumber ? 'number' : 'none';
+  const mark: CurrencyMark = {
+    start,
+    end,
+    currencies,
+    neighbor: isBesidePrice ? 'price' : numberNeighbor,
+  };
   if (!/^[a-z]+$/.test(text)) return mark;
 
   const hasCurrencyLabel = hasConcept(row.keywords, 'currency');

@@ -64,17 +64,25 @@ const DATE_PATTERNS = [
     ['dmy'],
   ),
   definePattern(`(?<!\\d)(${FULL_YEAR})${GAP}${MONTH_NAME}${GAP}${PART}${END}`, ['ymd']),
-  definePattern(`(?<![\\d:])${PART}${GAP}${MONTH_NAME}${GAP}(\\d\\d)${END}(?!['.,]\\d)`, ['dmy']),
+  definePattern(`(?<![\\d:])${PART}${GAP}${MONTH_NAME}${GAP}(\\d\\d)${END}(?!['.,/]\\d)`, ['dmy']),
   definePattern(`(?<![a-z])${MONTH_NAME}${GAP}${PART}[\\s.,'"/-]{1,3}(\\d\\d)${END}`, ['mdy']),
   definePattern(`(?<!\\d)${PART}${GAP}${MONTH_NAME}${GAP}(\\d\\d)(?![:.,]\\d)`, ['dmy'], true),
-  definePattern(`(?<![a-z])${MONTH_NAME} ?(\\d\\d)(\\d\\d)(?=\\s?${TIME})`, ['mdy'], true),
+  definePattern(
+    `(?<![a-z])${MONTH_NAME}[ .]?(\\d\\d)\\W?(\\d\\d)${END}(?<!${FULL_YEAR})`,
+    ['mdy'],
+    true,
+  ),
   // 71204/03/2026, 04/03 2026, 04/03/265, 04.03-26 10:15, 040326 10:15
   definePattern(`(${FULL_YEAR})[/.-](\\d\\d)[/.-](\\d\\d)`, ['ymd'], true),
   definePattern(`${PART}[\\s/.,:-]{1,2}${PART}[\\s/.,:-]{1,2}(${FULL_YEAR})`, YEAR_LAST, true),
   definePattern(`${PART}/${PART}/(\\d\\d)`, YEAR_LAST, true),
   definePattern(`(?<!\\d)(\\d\\d)[/17]?(\\d\\d)[/17]?(${FULL_YEAR})${END}`, YEAR_LAST, true),
   definePattern(`(?<!\\d)(${FULL_YEAR})(\\d\\d)(\\d\\d)(?!\\d)`, ['ymd'], true),
-  definePattern(`(?<!\\d)(\\d\\d)[ /.,-]?(\\d\\d)[ /.,'-]?(\\d\\d)(?=\\s${TIME})`, ANY_ORDER, true),
+  definePattern(
+    `(?<!\\d)(\\d\\d)[ /.,-]?(\\d\\d)[ /.,'-]?(\\d\\d)(?<![/.-]${FULL_YEAR})(?=\\s${TIME})`,
+    ANY_ORDER,
+    true,
+  ),
 ];
 
 function expandYear(year: number): number {

@@ -27,6 +27,16 @@ const MIN_PREFIX_LENGTH = 8;
 const MIN_UNAMBIGUOUS_LENGTH = 5;
 const MISSPELLED_LENGTHS = { min: 4, max: 16 };
 
+/** Digits that touch a letter may be misread letters (T0TAL). Other digits are part of no phrase. */
+function isNumber(text: string, start: number, word: string): boolean {
+  if (word.charAt(0) > '9') return false;
+  const end = start + word.length;
+  const touchesLetter = /[a-z]/.test(text.charAt(start - 1) + text.charAt(end));
+  return (
+    !touchesLetter || word.length > 2 || /^[.,]\d\d(?![.,]\d|%)/.test(text.slice(end, end + 5))
+  );
+}
+
 function compactRow({ text, foldedText }: Row): CompactText {
   const caseChanges = new Set([...text.matchAll(CASE_CHANGE)].map(({ index }) => index + 1));
   const offsets: number[] = [];
@@ -37,7 +47,7 @@ function compactRow({ text, foldedText }: Row): CompactText {
       if (caseChanges.has(offset)) boundaries.add(offsets.length);
       offsets.push(offset);
     }
-    characters += word;
+    characters += isNumber(foldedText, index, word) ? '#'.repeat(word.length) : word;
     boundaries.add(characters.length);
   }
   return { characters, offsets, boundaries, hasPrice: /[.,] ?\d\d(?!\d)/.test(foldedText) };
@@ -85,7 +95,7 @@ function matchMisspelling(text: CompactText, start: number, minEnd: number): Phr
   for (let end = start + MISSPELLED_LENGTHS.max; end > minEnd; end -= 1) {
     if (end - start < minLength || !text.boundaries.has(end)) continue;
     const printed = text.characters.slice(start, end);
-    if (/\d\d|\d$/.test(printed)) continue;
+    if (/#|\d\d/.test(printed)) continue;
     const phrases = listDeletions(printed)
       .flatMap((deletion) => phrasesByDeletion.get(deletion) ?? [])
       .filter(({ key }) => leven(printed, key) === 1);
@@ -95,13 +105,17 @@ function matchMisspelling(text: CompactText, start: number, minEnd: number): Phr
   return null;
 }
 
+function matchExactly(text: CompactText, start: number): PhraseMatch | null {
+  return matchShapes(text, start).find((match) => isComplete(text, match)) ?? null;
+}
+
 function matchAt(text: CompactText, start: number): PhraseMatch | null {
-  const match = matchShapes(text, start).find((option) => isComplete(text, option)) ?? null;
-  if (match && match.end - start >= MIN_UNAMBIGUOUS_LENGTH - 1) return match;
-  const startsBeforePhrase =
-    text.boundaries.has(start + 1) &&
-    matchShapes(text, start + 1).some((next) => next.end - start > 4 && isComplete(text, next));
-  return (startsBeforePhrase ? null : matchMisspelling(text, start, match?.end ?? start)) ?? match;
+  if (text.characters.charAt(start) === '#') return null;
+  const match = matchExactly(text, start);
+  if (match && (match.end - start > 3 || matchExactly(text, match.end))) return match;
+  const isStrayLetter =
+    text.boundaries.has(start + 1) && (matchExactly(text, start + 1)?.end ?? 0) > start + 4;
+  return (isStrayLetter ? null : matchMisspelling(text, start, match?.end ?? start)) ?? match;
 }
 
 /** Finds the phrases of all languages in `row`, from left to right, without overlaps. */

@@ -37,7 +37,7 @@ export const french: WordList = {
     customer: `facturé à, facturer à, adresse de facturation, adresse de livraison, destinataire,
       acheteur, monsieur, madame`,
     thirdParty: 'banque',
-    legalSuffix: 'sarl, sas, sasu, sa, eurl, snc, sprl, ltée',
+    legalSuffix: 'société anonyme, sarl, sas, sasu, sa, eurl, snc, sprl, ltée',
     businessType: 'boulangerie, brasserie, bistrot, pharmacie, supermarché, librairie, tabac',
     street: 'rue, bd, chemin, quai, cours, impasse, cedex, centre commercial, boul',
     country: 'belgique, suisse',

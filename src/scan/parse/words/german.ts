@@ -12,7 +12,7 @@ export const german: WordList = {
     net: 'netto, nettobetrag, nettosumme, nettoumsatz, nettowert, nettowarenwert',
     gross: 'brutto, bruttobetrag, bruttosumme, bruttoumsatz',
     tax: `mwst, ust, steuer, steuern, mehrwertsteuer, umsatzsteuer, steuerbetrag, mwst betrag,
-      ust betrag, must`,
+      ust betrag`,
     taxBase: 'basisbetrag, bemessungsgrundlage, steuerpflichtig, steuerfrei, steuerbasis',
     including: 'inkl, inklusive, enthalten, enthaltene, enthält, enth, davon, darin, mit',
     excluding: 'exkl, exklusive, ohne, vor',

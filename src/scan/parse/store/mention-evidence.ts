@@ -1,0 +1,113 @@
+import leven from 'leven';
+import { countLetters } from '../layout/normalize-text';
+import { defineFeatures } from '../scoring/evidence';
+import { hasConcept } from '../tokens/keywords';
+import { followsIntro } from './list-names';
+import type { NameOnPage } from './page-summary';
+import { followsPartyLabel, isInCustomerBlock } from './parties';
+
+const MIN_MATCH_LENGTH = 4;
+const START_LENGTH = 7;
+
+function findMentions({ name, page }: NameOnPage, text: string) {
+  if (countLetters(text) < MIN_MATCH_LENGTH - 1) return [];
+  return page.mentions.filter(
+    ({ segment, key }) =>
+      (text.length < MIN_MATCH_LENGTH ? key.startsWith(text) : key.includes(text)) &&
+      !name.lines.some((line) => line.segment === segment),
+  );
+}
+
+function countMentions(subject: NameOnPage, text: string): number {
+  return findMentions(subject, text).filter(
+    ({ isAddress, segment }) => !isAddress || hasConcept(segment.keywords, 'legalSuffix'),
+  ).length;
+}
+
+/** Whether two keys start alike, allowing one misread letter in a long start. */
+function sharesStart(keyA: string, keyB: string): boolean {
+  const [a = '', b = ''] = [keyA, keyB].map((key) => key.replace(/^the/, ''));
+  const length = Math.min(a.length, b.length, START_LENGTH);
+  return length >= 3 && leven(a.slice(0, length), b.slice(0, length)) <= (length > 5 ? 1 : 0);
+}
+
+function listDomainKeys({ name, page }: NameOnPage): string[] {
+  return page.domainNames
+    .filter(
+      ({ firstLine }) =>
+        firstLine.segment !== name.firstLine.segment || firstLine.start >= name.lastLine.end,
+    )
+    .map(({ key }) => key);
+}
+
+export function resemblesDomain(subject: NameOnPage): boolean {
+  const { key, foldedText } = subject.name;
+  const getInitials = () => foldedText.replace(/\b(?:of|and)\b|\B\w|\W/g, '');
+  return listDomainKeys(subject).some(
+    (domain) =>
+      sharesStart(domain, key) ||
+      (key.length > MIN_MATCH_LENGTH && domain.includes(key)) ||
+      (domain.length > 2 && domain === getInitials()),
+  );
+}
+
+/** Whether a web address or a greeting shows that the name goes on. */
+function isIncomplete(subject: NameOnPage): boolean {
+  const { name, page } = subject;
+  const { below } = name.lastLine.segment;
+  const nextKey = below && page.plainNameBySegment.get(below)?.key;
+  if (!nextKey) return false;
+  const longerKey = name.key + nextKey.slice(0, MIN_MATCH_LENGTH);
+  return (
+    listDomainKeys(subject).some((key) => key.includes(longerKey)) ||
+    countMentions(subject, longerKey) > 0
+  );
+}
+
+/** What the rest of the receipt says about a name. */
+export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
+  afterIntro: [4, ({ name }) => followsIntro(name.firstLine)],
+  resemblesIntroduced: [
+    1,
+    ({ name, page }) =>
+      !followsIntro(name.firstLine) &&
+      page.introducedKeys.some((key) => sharesStart(key, name.key)),
+  ],
+  afterSellerLabel: [3, ({ name }) => followsPartyLabel(name.firstLine.segment, 'seller')],
+  invoiceSeller: [
+    3,
+    ({ name, page }) => page.isInvoiceWide && followsPartyLabel(name.firstLine.segment, 'seller'),
+  ],
+  customer: [-6, ({ name }) => isInCustomerBlock(name.firstLine.segment)],
+  equalsCustomer: [-3, ({ name, page }) => page.customerKeys.includes(name.key)],
+  repeated: [1.2, (subject) => countMentions(subject, subject.name.key) > 0],
+  startRepeated: [
+    0.7,
+    (subject) => Math.min(2, countMentions(subject, subject.name.key.slice(0, 6))),
+  ],
+  partOfAddress: [
+    -1,
+    (subject) =>
+      findMentions(subject, subject.name.key).length > countMentions(subject, subject.name.key),
+  ],
+  incomplete: [-2, isIncomplete],
+  equalsDomain: [1.5, (subject) => listDomainKeys(subject).includes(subject.name.key)],
+  resemblesDomain: [2.5, resemblesDomain],
+  containsDomain: [
+    1,
+    (subject) =>
+      !resemblesDomain(subject) &&
+      listDomainKeys(subject).some(
+        (key) => key.length > MIN_MATCH_LENGTH && subject.name.key.includes(key),
+      ),
+  ],
+});
+
+/** For a name that is taken from a web address, as when the logo was not recognised. */
+export const findDomainEvidence = defineFeatures<NameOnPage>('domain', {
+  found: [0.5, () => true],
+  email: [-1, ({ name }) => name.firstLine.segment.foldedText.includes('@')],
+  mentioned: [1.5, (subject) => countMentions(subject, subject.name.key) > 0],
+  thirdParty: [-3, ({ name }) => hasConcept(name.firstLine.segment.keywords, 'thirdParty')],
+  survey: [-2, ({ name }) => /survey|feedback|listens|^tell|voice|reward|opinion/.test(name.key)],
+});

@@ -1,16 +1,21 @@
 import type { PageViewport, PDFPageProxy } from 'pdfjs-dist';
+import { STORED_MAX_SIDE } from '../model/receipt-image';
 import type { PageText } from '../model/recognized-text';
 import { joinRunsIntoLines, type TextRun } from './text-lines';
 
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
 type TextItem = Extract<TextContent['items'][number], { str: string }>;
 
-const PAGE_LONG_SIDE = 2000;
+/** A narrow page is rendered larger than it is stored, so that OCR can still read a scan of it. */
+const MIN_SHORT_SIDE = 1000;
+const MAX_LONG_SIDE = 4000;
 
 /** Maps the page to pixels, with the page's own rotation applied. */
 export function getPageViewport(page: PDFPageProxy): PageViewport {
   const { width, height } = page.getViewport({ scale: 1 });
-  return page.getViewport({ scale: PAGE_LONG_SIDE / Math.max(width, height) });
+  const longSide = Math.max(width, height);
+  const scale = Math.max(STORED_MAX_SIDE / longSide, MIN_SHORT_SIDE / Math.min(width, height));
+  return page.getViewport({ scale: Math.min(scale, MAX_LONG_SIDE / longSide) });
 }
 
 /** Reads the stream by hand: `getTextContent` iterates it asynchronously, which WebKit lacks. */

@@ -76,6 +76,7 @@ class ImportQueue extends QueueStore {
   async runWhilePaused(operation: () => Promise<void>): Promise<void> {
     this.pauseCount += 1;
     try {
+      if ((await countWaitingImports(this.services.db)) === 0) this.setState({ totalCount: 0 });
       await operation();
     } finally {
       this.pauseCount -= 1;

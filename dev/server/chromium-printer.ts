@@ -1,4 +1,4 @@
-import type { Browser, Page } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 import type { Size } from '../../src/model/geometry';
 import type { Printer } from '../../src/ports/printer';
 import { launchChromium } from './chromium';
@@ -17,13 +17,21 @@ export async function printPage(page: Page, { width, height }: Size): Promise<Ui
   return new Uint8Array(buffer, byteOffset, byteLength);
 }
 
+/** Its first page keeps the window open, since a window is slow to create. */
+export async function openPrintContext(): Promise<BrowserContext> {
+  const browser = await launchChromium();
+  const context = await browser.newContext({ javaScriptEnabled: false, offline: true });
+  await context.newPage();
+  return context;
+}
+
 /** Prints with the local Chromium, which is launched by the first call. */
 export function createChromiumPrinter(): ChromiumPrinter {
-  let launch: Promise<Browser> | undefined;
+  let context: Promise<BrowserContext> | undefined;
   return {
     async printToPdf(html, pageSize) {
-      launch ??= launchChromium();
-      const page = await (await launch).newPage({ javaScriptEnabled: false, offline: true });
+      context ??= openPrintContext();
+      const page = await (await context).newPage();
       try {
         await page.route('**/*', (route) => route.abort());
         // The content's origin is about:blank, from which Chromium loads no file: URL.
@@ -34,7 +42,7 @@ export function createChromiumPrinter(): ChromiumPrinter {
       }
     },
     async close() {
-      await (await launch)?.close();
+      await (await context)?.browser()?.close();
     },
   };
 }

@@ -1,5 +1,6 @@
 import {
   JpegEmbedder,
+  mergeUint8Arrays,
   PDFContext,
   PDFCrossRefSection,
   PDFHexString,
@@ -13,6 +14,8 @@ import {
 } from '@cantoo/pdf-lib';
 import type { FileWriter } from '../../ports/files';
 
+const WRITE_BUFFER_BYTES = 64_000;
+
 type Serializable = Pick<PDFObject, 'sizeInBytes' | 'copyBytesInto'>;
 
 /** Resolves to the JPEG that replaces `object`, or to null to keep the object. */
@@ -25,11 +28,24 @@ export async function openPdfMerger(writer: FileWriter) {
   const pageTreeRef = context.nextRef();
   const pageRefs: PDFRef[] = [];
   const offsetsByObjectNumber: number[] = [];
+  const bufferedChunks: Uint8Array[] = [];
   let fileOffset = 0;
+  let flushedOffset = 0;
 
-  function writeBytes(bytes: Uint8Array): Promise<void> {
+  function flushBuffer(): Promise<void> {
+    flushedOffset = fileOffset;
+    return writer.write(mergeUint8Arrays(bufferedChunks.splice(0)));
+  }
+
+  /** Small chunks are collected into one write. A large one is written without being copied. */
+  async function writeBytes(bytes: Uint8Array): Promise<void> {
     fileOffset += bytes.length;
-    return writer.write(bytes);
+    if (fileOffset - flushedOffset <= WRITE_BUFFER_BYTES) {
+      bufferedChunks.push(bytes);
+    } else {
+      await flushBuffer();
+      await writer.write(bytes);
+    }
   }
 
   /** `prefix` and `suffix` must be ASCII. */
@@ -91,6 +107,7 @@ export async function openPdfMerger(writer: FileWriter) {
       await writeValue('', crossReferences, '\n');
       await writeValue('', PDFTrailerDict.of(trailerDict), '\n');
       await writeValue('', trailer, '\n');
+      await flushBuffer();
     },
   };
 }

@@ -7,7 +7,7 @@ import { renderDocument, renderPage } from './document-html';
 import { PAPER_SIZES, type ReportPage } from './page-layout';
 import { createPlaceholderUri, readPlaceholderIndex } from './placeholders';
 
-const PLACEHOLDER_CHUNK_PAGE_COUNT = 250;
+const PLACEHOLDER_CHUNK_PAGE_COUNT = 125;
 const EMBEDDED_CHUNK_PAGE_COUNT = 10;
 
 export type PrintPorts = Pick<Ports, 'files' | 'printer' | 'skia'>;

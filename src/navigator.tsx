@@ -32,6 +32,7 @@ export function Navigator({ linking }: { linking?: LinkingOptions<RouteParams> }
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
         screenOptions={{
           headerShadowVisible: false,
+          headerTitleStyle: { fontFamily: 'System', fontWeight: '600' },
           headerBackButtonDisplayMode: 'minimal',
           headerBackButtonMenuEnabled: false,
           // From iOS 26 the back swipe starts anywhere, which would conflict with pagers.

@@ -29,6 +29,7 @@ export function Chip({ label, onPress, role = 'radio', isSelected = false }: Chi
       ]}
     >
       {isSelected && <Icon name="check" color="pen" size={18} />}
+      {!isSelected && role === 'checkbox' && <Icon name="checkbox-blank-outline" size={18} />}
       <Text variant="secondary" color={isSelected ? 'pen' : 'ink'} style={styles.label}>
         {label}
       </Text>

@@ -21,3 +21,18 @@ test.each([
 ])('rejects %s with the cause', (input, message) => {
   expect(parseTypedDate(input, 'dmy')).toEqual({ isValid: false, message });
 });
+
+test.each([
+  ['04032026', 'dmy'],
+  ['030426', 'mdy'],
+  ['20260304', 'ymd'],
+  ['4 March 2026', 'mdy'],
+  ['04-MAR-26', 'ymd'],
+  ['Mar. 4th, 2026', 'dmy'],
+])('reads %s, which has a month name or no separators, under %s', (input, dateFormat) => {
+  expect(parseTypedDate(input, dateFormat)).toEqual({ isValid: true, value: '2026-03-04' });
+});
+
+test('rejects a word that is not a month', () => {
+  expect(parseTypedDate('4 Market 2026', 'dmy').isValid).toBe(false);
+});

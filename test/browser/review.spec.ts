@@ -145,6 +145,20 @@ test('a tap on the line above the outlined one fills the focused field', async (
   await expect(app.getField('Total')).toHaveValue('3.50');
 });
 
+test('after Adjust, untouched fields take the new reading and typed ones stay', async ({ app }) => {
+  await app.open();
+  await app.scanPhotos();
+  await app.getField('Store').fill('Typed');
+  await app.setOcrLines(['Corner Cafe', '03/14/2026', 'TOTAL 9.80']);
+
+  await app.press('Adjust');
+  await app.press('Whole photo');
+  await app.press('Apply');
+
+  await expect(app.getField('Total')).toHaveValue('9.80');
+  await expect(app.getField('Store')).toHaveValue('Typed');
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 

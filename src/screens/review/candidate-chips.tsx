@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { foldCase } from '../../model/fold-text';
 import type { Candidate } from '../../model/reading';
 import { Chip } from '../../ui/chips';
 import { SPACING } from '../../ui/theme';
@@ -7,23 +8,21 @@ interface CandidateChipsProps {
   fieldLabel: string;
   candidates: Candidate<string>[];
   currentValue: string;
+  /** Scrolls sideways instead of wrapping, for values so long that each would take a row. */
+  isSingleRow?: boolean;
   onSelect: (candidate: Candidate<string>) => void;
 }
 
-/** The scan's other values for a field, on one row so that the fields below stay in view. */
+/** The scan's other values for a field. */
 export function CandidateChips(props: CandidateChipsProps) {
-  const { fieldLabel, candidates, currentValue, onSelect } = props;
-  const alternatives = candidates.filter(({ value }) => value !== currentValue);
+  const { fieldLabel, candidates, currentValue, isSingleRow, onSelect } = props;
+  const alternatives = candidates.filter(({ value }) => foldCase(value) !== foldCase(currentValue));
   if (alternatives.length === 0) return null;
-  return (
-    <ScrollView
-      horizontal
+  const chips = (
+    <View
       role="group"
       aria-label={`Other readings of ${fieldLabel}`}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-      style={styles.row}
+      style={[styles.chips, !isSingleRow && styles.wrapped]}
     >
       {alternatives.map((candidate, index) => (
         <Chip
@@ -33,11 +32,21 @@ export function CandidateChips(props: CandidateChipsProps) {
           onPress={() => onSelect(candidate)}
         />
       ))}
+    </View>
+  );
+  if (!isSingleRow) return chips;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+    >
+      {chips}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, marginTop: SPACING.xs },
-  chips: { gap: SPACING.sm },
+  chips: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.sm },
+  wrapped: { flexWrap: 'wrap' },
 });

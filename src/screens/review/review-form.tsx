@@ -79,15 +79,14 @@ export function ReviewForm({ review, onFinish, isInQueue = false }: ReviewFormPr
     >
       <ReviewPages review={review} receiptForm={receiptForm} activeField={activeField} />
       <ReviewFields receiptForm={receiptForm} activeField={activeField} fieldScroll={fieldScroll}>
-        {duplicate ? (
+        {notice && <NoticeBanner notice={notice} />}
+        {duplicate && (
           <DuplicateWarning
             duplicate={duplicate}
             getCurrentReceipt={() => receiptForm.buildReceipt('draft')}
             onKeep={() => keepAction.run(duplicate.receipt.id)}
             onDiscard={() => deleteAction.run()}
           />
-        ) : (
-          notice && <NoticeBanner notice={notice} />
         )}
       </ReviewFields>
       <SaveBar isInQueue={isInQueue} onSave={saveAction.run} />

@@ -58,6 +58,7 @@ export function ScannedField(props: ScannedFieldProps) {
           fieldLabel={frameProps.label}
           candidates={listFieldCandidates(receiptForm.reading, name, dateFormat)}
           currentValue={value}
+          isSingleRow={name === 'store'}
           onSelect={(candidate) => activeField.fillField(name, candidate)}
         />
       )}

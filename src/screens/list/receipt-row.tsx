@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import type { ReceiptListItem } from '../../storage/receipt-list';
 import { Icon } from '../../ui/icon';

@@ -37,5 +37,7 @@ export function useListSections(filter: ReceiptFilter) {
     else fetchMoreMatches();
   }
 
-  return { sections, isSearching: isSearching || isPlaceholderData, fetchMoreRows };
+  // The previous search's empty result must not be reported as that of the new one.
+  const isResultPending = isPlaceholderData && Boolean(filter.searchText) && sections?.length === 0;
+  return { sections, isSearching: isSearching || isResultPending, fetchMoreRows };
 }

@@ -81,6 +81,17 @@ test.each([
   },
 );
 
+test('optional scripts are tried on one rotation only', async () => {
+  const recognize = jest.fn(createFixedRecognizer(['Illegible']).recognize);
+  services.textRecognizer = { optionalScripts: ['japanese', 'korean'], recognize };
+  const { receiptId } = await addPage(services, null, pickMarkedPhoto());
+
+  await readReceipt(services, receiptId);
+
+  const requestedScripts = recognize.mock.calls.map(([, script = 'latin']) => script);
+  expect(requestedScripts).toEqual(['latin', 'latin', 'latin', 'latin', 'japanese', 'korean']);
+});
+
 test('a page that reads no better in any rotation is not turned', async () => {
   services.textRecognizer = createFixedRecognizer(['Thank you', 'Please come again', '5.00']);
   const { receiptId } = await addPage(services, null, pickMarkedPhoto(1));

@@ -38,7 +38,7 @@ async function storeUprightText(
   }
   const pageFiles = await writePageFiles(services, {
     ...page,
-    ...renderRotatedPage(services.skia, ocrCopy.jpeg, quarterTurns),
+    ...(await renderRotatedPage(services.skia, ocrCopy.jpeg, quarterTurns)),
     ocrCopy: null,
     crop: rotateCrop(page.crop, quarterTurns),
   });

@@ -61,24 +61,24 @@ test('the straightening matrix maps a trapezoid onto the corners of the page', (
 
 test.each(['hardware', 'cafe', 'stationery', 'fuel'])(
   'the tilted %s sample is straightened, with paper near each corner',
-  (sampleName) => {
-    const { storedCopy } = renderPage(skia, readFileSync(getSamplePath(sampleName)));
+  async (sampleName) => {
+    const { storedCopy } = await renderPage(skia, readFileSync(getSamplePath(sampleName)));
 
     const points = getFrameCorners({ left: 0.08, top: 0.06, width: 0.84, height: 0.88 });
     expect(Math.min(...readBrightness(skia, storedCopy.jpeg, points))).toBeGreaterThan(190);
   },
 );
 
-test.each([0, 1, 2, 3])('%i quarter turns rotate the page clockwise', (quarterTurns) => {
-  const { storedCopy } = renderRotatedPage(skia, encodeMarkedPhoto(skia), quarterTurns);
+test.each([0, 1, 2, 3])('%i quarter turns rotate the page clockwise', async (quarterTurns) => {
+  const { storedCopy } = await renderRotatedPage(skia, encodeMarkedPhoto(skia), quarterTurns);
 
   expect(findMarkerRotation(skia, storedCopy.jpeg)).toBe(quarterTurns);
 });
 
-test('a transparent PNG gets a white background', () => {
+test('a transparent PNG gets a white background', async () => {
   const png = encodeBlankPhoto(skia, { color: 'transparent', format: 'PNG' });
 
-  const { storedCopy } = renderPage(skia, png);
+  const { storedCopy } = await renderPage(skia, png);
 
   expect(readBrightness(skia, storedCopy.jpeg, [{ x: 0.5, y: 0.5 }])).toEqual([255]);
 });
@@ -87,26 +87,27 @@ test.each([
   [1, 1],
   [1, 3000],
   [3000, 2],
-])('a %ix%i image is rendered', (width, height) => {
-  const { ocrCopy } = renderPage(skia, encodeBlankPhoto(skia, { width, height }));
+])('a %ix%i image is rendered', async (width, height) => {
+  const { ocrCopy } = await renderPage(skia, encodeBlankPhoto(skia, { width, height }));
 
   expect(ocrCopy).toMatchObject({ width, height });
 });
 
-test('renderPage decodes the photo once', () => {
+test('renderPage decodes the photo once', async () => {
   const decode = jest.spyOn(skia.Skia.Image, 'MakeImageFromEncoded');
 
-  renderPage(skia, readFileSync(getSamplePath('cafe')));
+  await renderPage(skia, readFileSync(getSamplePath('cafe')));
 
   expect(decode).toHaveBeenCalledTimes(1);
 });
 
-test('rendering disposes of every image and surface', () => {
+test('rendering disposes of every image and surface', async () => {
   const photoBytes = readFileSync(getSamplePath('cafe'));
   const liveObjects = trackLiveObjects();
 
-  rotateOcrCopy(skia, renderPage(skia, photoBytes).ocrCopy, 1);
-  renderPreview(skia, photoBytes);
+  const { ocrCopy } = await renderPage(skia, photoBytes);
+  await rotateOcrCopy(skia, ocrCopy, 1);
+  await renderPreview(skia, photoBytes);
 
   expect(liveObjects.size).toBe(0);
 });

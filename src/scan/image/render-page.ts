@@ -1,11 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { limitLongSide, mapQuad, rotateCorners, scalePoint, type Size } from '../../model/geometry';
+import pLimit from 'p-limit';
+import { limitLongSide, type Size } from '../../model/geometry';
 import { STORED_MAX_SIDE, WHOLE_PHOTO_CORNERS, type PageCrop } from '../../model/receipt-image';
 import type { SkiaApi } from '../../ports/skia';
 import { addCropMargin } from '../crop/crop-margin';
 import { detectReceiptCorners } from '../crop/detect-corners';
-import { createStraighteningMatrix, getStraightenedSize } from './perspective';
-import { consumeImage, decodePhoto, drawImage, getImageSize } from './skia-images';
+import { consumeImage, decodePhoto, getImageSize } from './skia-images';
+import { scaleImage, straightenPhoto } from './transform-image';
 
 export const OCR_MAX_SIDE = 4000;
 const PREVIEW_MAX_SIDE = 1600;
@@ -13,6 +14,9 @@ const STORED_JPEG_QUALITY = 80;
 const OCR_JPEG_QUALITY = 92;
 /** Three times the size that the list shows. */
 const THUMBNAIL_SIZE: Size = { width: 120, height: 156 };
+
+/** A decoded photo takes up to 64 MB, so Capture and a running import must not hold one each. */
+const runExclusively = pLimit(1);
 
 export interface EncodedImage extends Size {
   jpeg: Uint8Array;
@@ -30,28 +34,6 @@ function encodeImage(skia: SkiaApi, image: SkImage, quality: number): EncodedIma
   return { ...getImageSize(image), jpeg: image.encodeToBytes(skia.ImageFormat.JPEG, quality) };
 }
 
-/** Scales `image` to cover `size`, aligned to the top. */
-function scaleImage(skia: SkiaApi, image: SkImage, size: Size): SkImage {
-  const scale = Math.max(size.width / image.width(), size.height / image.height());
-  // Down to half the size, linear filtering alone skips no pixel, and is sharper than a mipmap.
-  const mipmapMode = scale < 0.5 ? skia.MipmapMode.Nearest : skia.MipmapMode.None;
-  return drawImage(skia, size, (canvas) => {
-    canvas.translate((size.width - image.width() * scale) / 2, 0);
-    canvas.scale(scale, scale);
-    canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, mipmapMode);
-  });
-}
-
-function straightenPhoto(skia: SkiaApi, photo: SkImage, crop: PageCrop): SkImage {
-  const pixelCorners = mapQuad(crop.corners, (corner) => scalePoint(corner, getImageSize(photo)));
-  const corners = rotateCorners(pixelCorners, crop.quarterTurns);
-  const size = limitLongSide(getStraightenedSize(corners), OCR_MAX_SIDE);
-  return drawImage(skia, size, (canvas) => {
-    canvas.concat(createStraighteningMatrix(corners, size));
-    canvas.drawImageOptions(photo, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.None);
-  });
-}
-
 function detectCrop(skia: SkiaApi, photo: SkImage): PageCrop {
   const corners = detectReceiptCorners(skia, photo);
   return {
@@ -60,13 +42,34 @@ function detectCrop(skia: SkiaApi, photo: SkImage): PageCrop {
   };
 }
 
+/** Skia works on the JavaScript thread, so touches and rendering get a turn before each stage. */
+async function runStage<Result>(stage: () => Result): Promise<Result> {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  return stage();
+}
+
+function encodeScaledImage(skia: SkiaApi, image: SkImage, size: Size): EncodedImage {
+  return consumeImage(scaleImage(skia, image, size), (scaledImage) =>
+    encodeImage(skia, scaledImage, STORED_JPEG_QUALITY),
+  );
+}
+
+/** The caller must dispose of `page`. */
+async function cutPage(skia: SkiaApi, photoBytes: Uint8Array, requestedCrop?: PageCrop) {
+  const photo = await runStage(() => decodePhoto(skia, photoBytes));
+  try {
+    const crop = requestedCrop ?? (await runStage(() => detectCrop(skia, photo)));
+    return { crop, page: await runStage(() => straightenPhoto(skia, photo, crop, OCR_MAX_SIDE)) };
+  } finally {
+    photo.dispose();
+  }
+}
+
 function encodeStoredImages(skia: SkiaApi, page: SkImage) {
   const storedSize = limitLongSide(getImageSize(page), STORED_MAX_SIDE);
   return consumeImage(scaleImage(skia, page, storedSize), (storedImage) => ({
     storedCopy: encodeImage(skia, storedImage, STORED_JPEG_QUALITY),
-    thumbnail: consumeImage(scaleImage(skia, storedImage, THUMBNAIL_SIZE), (thumbnail) =>
-      encodeImage(skia, thumbnail, STORED_JPEG_QUALITY),
-    ),
+    thumbnail: encodeScaledImage(skia, storedImage, THUMBNAIL_SIZE),
   }));
 }
 
@@ -78,16 +81,16 @@ export function renderPage(
   skia: SkiaApi,
   photoBytes: Uint8Array,
   requestedCrop?: PageCrop,
-): RenderedPage {
-  const { crop, page } = consumeImage(decodePhoto(skia, photoBytes), (photo) => {
-    const appliedCrop = requestedCrop ?? detectCrop(skia, photo);
-    return { crop: appliedCrop, page: straightenPhoto(skia, photo, appliedCrop) };
+): Promise<RenderedPage> {
+  return runExclusively(async () => {
+    const { crop, page } = await cutPage(skia, photoBytes, requestedCrop);
+    try {
+      const ocrCopy = await runStage(() => encodeImage(skia, page, OCR_JPEG_QUALITY));
+      return { crop, ocrCopy, ...(await runStage(() => encodeStoredImages(skia, page))) };
+    } finally {
+      page.dispose();
+    }
   });
-  return consumeImage(page, () => ({
-    crop,
-    ocrCopy: encodeImage(skia, page, OCR_JPEG_QUALITY),
-    ...encodeStoredImages(skia, page),
-  }));
 }
 
 /** Renders an image that is already cropped, turned clockwise by `quarterTurns`. */
@@ -95,26 +98,28 @@ export function renderRotatedPage(
   skia: SkiaApi,
   imageBytes: Uint8Array,
   quarterTurns: number,
-): RenderedPage {
+): Promise<RenderedPage> {
   return renderPage(skia, imageBytes, { corners: WHOLE_PHOTO_CORNERS, quarterTurns });
 }
 
-export function rotateOcrCopy(
+export async function rotateOcrCopy(
   skia: SkiaApi,
   ocrCopy: EncodedImage,
   quarterTurns: number,
-): EncodedImage {
+): Promise<EncodedImage> {
   if (quarterTurns === 0) return ocrCopy;
-  const rotatedImage = consumeImage(decodePhoto(skia, ocrCopy.jpeg), (image) =>
-    straightenPhoto(skia, image, { corners: WHOLE_PHOTO_CORNERS, quarterTurns }),
-  );
-  return consumeImage(rotatedImage, (image) => encodeImage(skia, image, OCR_JPEG_QUALITY));
+  return runExclusively(async () => {
+    const crop = { corners: WHOLE_PHOTO_CORNERS, quarterTurns };
+    const { page } = await cutPage(skia, ocrCopy.jpeg, crop);
+    return consumeImage(page, () => encodeImage(skia, page, OCR_JPEG_QUALITY));
+  });
 }
 
 /** The whole photo, upright and small enough to display. */
-export function renderPreview(skia: SkiaApi, photoBytes: Uint8Array): EncodedImage {
-  const preview = consumeImage(decodePhoto(skia, photoBytes), (photo) =>
-    scaleImage(skia, photo, limitLongSide(getImageSize(photo), PREVIEW_MAX_SIDE)),
+export function renderPreview(skia: SkiaApi, photoBytes: Uint8Array): Promise<EncodedImage> {
+  return runExclusively(() =>
+    consumeImage(decodePhoto(skia, photoBytes), (photo) =>
+      encodeScaledImage(skia, photo, limitLongSide(getImageSize(photo), PREVIEW_MAX_SIDE)),
+    ),
   );
-  return consumeImage(preview, (image) => encodeImage(skia, image, STORED_JPEG_QUALITY));
 }

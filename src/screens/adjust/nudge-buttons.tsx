@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Point } from '../../model/geometry';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { SPACING, usePalette } from '../../ui/theme';
 
 const STEP = 4;
 const DIRECTIONS = [
@@ -20,8 +20,9 @@ interface NudgeButtonsProps {
 
 /** The button equivalent of dragging a corner. */
 export function NudgeButtons({ label, onNudge }: NudgeButtonsProps) {
+  const { paper } = usePalette();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { backgroundColor: paper }]}>
       <Text aria-live="polite" variant="caption" color="inkSoft">
         {label}
       </Text>
@@ -35,6 +36,6 @@ export function NudgeButtons({ label, onNudge }: NudgeButtonsProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center' },
+  container: { alignItems: 'center', paddingTop: SPACING.sm },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { DIRECTORIES } from '../../model/directories';
 import type { Size } from '../../model/geometry';
-import { discardFiles } from '../../storage/stored-files';
 import { writeOriginalPreview } from '../../workflows/pages/originals';
 import { useServices } from '../shared/services';
+import { useTemporaryPath } from '../shared/use-temporary-path';
 
 export interface PhotoPreview extends Size {
   uri: string;
@@ -16,7 +16,7 @@ export function usePhotoPreview(originalPath: string) {
   const { files, system } = services;
   const [previewPath] = useState(() => `${DIRECTORIES.temporary}/${system.createId()}.jpg`);
 
-  useEffect(() => () => void discardFiles(files, [previewPath]), [files, previewPath]);
+  useTemporaryPath(previewPath);
 
   return useQuery({
     queryKey: ['photoPreview', originalPath, previewPath],

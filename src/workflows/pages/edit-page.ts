@@ -45,7 +45,7 @@ export function recropPage(services: Services, pageKey: PageKey, crop: PageCrop)
       throw new UserFacingError('The uncropped photo is no longer stored.');
     }
     const { photoBytes } = await loadOriginal(services, page.originalPath);
-    const content = { ...page, ...renderPage(services.skia, photoBytes, crop) };
+    const content = { ...page, ...(await renderPage(services.skia, photoBytes, crop)) };
     const pageFiles = await writePageFiles(services, content);
     await swapPageFiles(services, page, { pageFiles, pageText: null });
   });
@@ -59,7 +59,7 @@ export function rotatePage(services: Services, pageKey: PageKey): Promise<void> 
     const oldText = await getPageText(db, page.id);
     const ocrCopy = oldText ? null : await loadOcrCopy(services, page);
     const jpeg = ocrCopy?.jpeg ?? (await files.readBytes(page.filePath));
-    const rotatedPage = renderRotatedPage(skia, jpeg, 1);
+    const rotatedPage = await renderRotatedPage(skia, jpeg, 1);
     const pageFiles = await writePageFiles(services, {
       ...page,
       ...rotatedPage,

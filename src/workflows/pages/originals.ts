@@ -50,7 +50,7 @@ export async function writeOriginalPreview(
   previewPath: string,
 ): Promise<Size> {
   const { photoBytes } = await loadOriginal(services, originalPath);
-  const { jpeg, width, height } = renderPreview(services.skia, photoBytes);
+  const { jpeg, width, height } = await renderPreview(services.skia, photoBytes);
   await services.files.writeBytes(previewPath, jpeg);
   return { width, height };
 }

@@ -42,7 +42,7 @@ export async function discardFilesOnFailure<Result>(
 export async function renderOriginal(services: Services, originalPath: string) {
   const { sourceBytes, photoBytes } = await loadOriginal(services, originalPath);
   const sourceHash = bytesToHex(await services.system.computeSha256(sourceBytes));
-  return { ...renderPage(services.skia, photoBytes), originalPath, sourceHash };
+  return { ...(await renderPage(services.skia, photoBytes)), originalPath, sourceHash };
 }
 
 /** Writes `content` under a new file name, so that no stored file is ever overwritten. */

@@ -8,7 +8,9 @@ import { recognizeUpright } from './recognize-page';
 async function readRenderedPage(services: Services, page: RenderedPage) {
   const { quarterTurns, pageText } = await recognizeUpright(services, page.ocrCopy);
   const { storedCopy, thumbnail } =
-    quarterTurns === 0 ? page : renderRotatedPage(services.skia, page.ocrCopy.jpeg, quarterTurns);
+    quarterTurns === 0
+      ? page
+      : await renderRotatedPage(services.skia, page.ocrCopy.jpeg, quarterTurns);
   return { storedCopy, thumbnail, crop: { ...page.crop, quarterTurns }, pageText };
 }
 
@@ -29,7 +31,7 @@ export async function prepareDocumentPage(
   imageBytes: Uint8Array,
   textLayer: PageText | null,
 ): Promise<PreparedPage> {
-  const page = renderRotatedPage(services.skia, imageBytes, 0);
+  const page = await renderRotatedPage(services.skia, imageBytes, 0);
   const { storedCopy, thumbnail, pageText } = textLayer
     ? { ...page, pageText: textLayer }
     : await readRenderedPage(services, page);

@@ -4,10 +4,6 @@ import { removeTemporaryDirectories } from '../stand-ins/files';
 
 fc.configureGlobal({ seed: 20270107 });
 
-/** React Native's lists and sticky headers update on their own timers, which no test can wrap. */
-const LIST_TIMER_WARNING =
-  /^An update to (VirtualizedList|Animated\(View\)|ScrollViewStickyHeader) inside a test/;
-
 const consoleMessages = [];
 
 for (const method of ['warn', 'error']) {
@@ -15,8 +11,7 @@ for (const method of ['warn', 'error']) {
 }
 
 afterEach(() => {
-  const messages = consoleMessages.splice(0).filter((text) => !LIST_TIMER_WARNING.test(text));
-  expect(messages).toEqual([]);
+  expect(consoleMessages.splice(0)).toEqual([]);
 });
 
 afterAll(removeTemporaryDirectories);

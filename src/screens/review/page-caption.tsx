@@ -13,6 +13,7 @@ const EXCERPT_HEIGHT = 28;
 /** The part of `image` inside `frame`, which is in fractions of its size. */
 function PageExcerpt({ image, frame }: { image: ReceiptImage; frame: Frame }) {
   const { files } = useServices();
+  if (frame.width <= 0 || frame.height <= 0) return null;
   const aspectRatio = (frame.width * image.width) / (frame.height * image.height);
   return (
     <View aria-hidden style={[styles.excerpt, { maxWidth: aspectRatio * EXCERPT_HEIGHT }]}>

@@ -6,7 +6,6 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import type { SwipeDirection } from 'react-native-zoom-toolkit';
 import type { Frame, Point, Size } from '../../model/geometry';
 import type { ReceiptImage } from '../../model/receipt-image';
 import { IconButton } from '../../ui/icon-button';
@@ -57,7 +56,7 @@ export function PagePager(props: PropsWithChildren<PagePagerProps>) {
     if (layout.width > 0 && layout.height > 0) setViewport(layout);
   }
 
-  function turnPage(direction: SwipeDirection) {
+  function turnPage(direction: 'left' | 'right') {
     if (direction === 'right' && hasPreviousPage) onPageIndexChange(pageIndex - 1);
     if (direction === 'left' && hasNextPage) onPageIndexChange(pageIndex + 1);
   }

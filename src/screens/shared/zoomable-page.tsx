@@ -1,10 +1,9 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { scheduleOnRN } from 'react-native-worklets';
 import {
   ResumableZoom,
+  type PanGestureEvent,
   type ResumableZoomRefType,
-  type SwipeDirection,
 } from 'react-native-zoom-toolkit';
 import type { Frame, Point, Size } from '../../model/geometry';
 import { LIGHT_PALETTE } from '../../model/palette';
@@ -20,6 +19,7 @@ import { useServices } from './services';
 
 const OUTLINE_WIDTH = 2;
 const OUTLINE_PADDING = 4;
+const MIN_SWIPE_DISTANCE = 50;
 
 export interface ZoomablePageHandle {
   multiplyScale: (factor: number) => void;
@@ -31,7 +31,7 @@ interface ZoomablePageProps {
   viewport: Size;
   focusedFrame?: Frame | null;
   onPress?: (point: Point) => void;
-  onSwipe: (direction: SwipeDirection) => void;
+  onSwipe: (direction: 'left' | 'right') => void;
 }
 
 function FrameOutline({ frame, page, viewport }: { frame: Frame; page: Size; viewport: Size }) {
@@ -74,9 +74,12 @@ export function ZoomablePage(props: ZoomablePageProps) {
     return () => cancelAnimationFrame(requestId);
   }, [focusedFrame, isPressable, measuredPage, viewport]);
 
-  function handleSwipe(direction: SwipeDirection) {
-    'worklet';
-    scheduleOnRN(onSwipe, direction);
+  // ResumableZoom's own `onSwipe` ignores a swipe that lasts over 175 ms.
+  function detectSwipe({ translationX, translationY }: PanGestureEvent) {
+    const scale = zoomRef.current?.getState().scale ?? 1;
+    const canPanSideways = Math.floor(page.width * scale) > viewport.width;
+    const isSwipe = Math.abs(translationX) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY));
+    if (isSwipe && !canPanSideways) onSwipe(translationX < 0 ? 'left' : 'right');
   }
 
   if (isMissing) {
@@ -91,7 +94,7 @@ export function ZoomablePage(props: ZoomablePageProps) {
       ref={zoomRef}
       extendGestures
       maxScale={getMaxScale(page, viewport)}
-      onSwipe={handleSwipe}
+      onPanEnd={detectSwipe}
       onTap={(event) => onPress?.(convertToPageFractions(event, page, viewport))}
     >
       <View style={page} onLayout={() => setMeasuredPage(page)}>

@@ -168,12 +168,11 @@ describe('rescanReceipt', () => {
     expect(await getTotalMinor(page.receiptId)).toBe(4250);
   });
 
-  test('keeps the stored text when the engine fails', async () => {
+  test('returns null and keeps the stored text when the engine fails', async () => {
     const expectedText = await getPageText(services.db, page.id);
     services.textRecognizer.recognize = () => Promise.reject(new Error('Engine failure'));
 
-    await rescanReceipt(services, page.receiptId);
-
+    expect(await rescanReceipt(services, page.receiptId)).toBeNull();
     expect(await getPageText(services.db, page.id)).toEqual(expectedText);
   });
 });

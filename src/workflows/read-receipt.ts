@@ -45,17 +45,17 @@ async function storeUprightText(
   await swapPageFiles(services, page, { pageFiles, pageText });
 }
 
-/** Stores nothing if the page is changed or removed during OCR. */
-async function readPage(services: Services, pageKey: PageKey): Promise<void> {
+/** Resolves to whether any text was found. Stores nothing if the page changes during OCR. */
+async function readPage(services: Services, pageKey: PageKey): Promise<boolean> {
   const { runEdit } = getPageLocks(services);
   const { page, ocrCopy } = await runEdit(async () => {
     const storedPage = await findPage(services.db, pageKey);
     return { page: storedPage, ocrCopy: storedPage && (await loadOcrCopy(services, storedPage)) };
   });
-  if (!page) return;
+  if (!page) return false;
   if (!ocrCopy) {
     await storePageText(services, page, { width: page.width, height: page.height, lines: [] });
-    return;
+    return false;
   }
   const uprightText = await recognizeUpright(services, ocrCopy);
   await runEdit(async () => {
@@ -63,6 +63,7 @@ async function readPage(services: Services, pageKey: PageKey): Promise<void> {
     if (currentPage?.filePath !== page.filePath) return;
     await storeUprightText(services, currentPage, ocrCopy, uprightText);
   });
+  return uprightText.pageText.lines.length > 0;
 }
 
 async function findUnreadPage({ db }: Services, receiptId: string): Promise<ReceiptImage | null> {
@@ -83,21 +84,23 @@ export function readReceipt(services: Services, receiptId: string): Promise<void
   });
 }
 
-/** Recognises every page again. */
-export function rereadReceipt(services: Services, receiptId: string): Promise<void> {
+/** Recognises every page again. Resolves to whether any text was found. */
+export function rereadReceipt(services: Services, receiptId: string): Promise<boolean> {
   return getPageLocks(services).runReading(async () => {
+    let hasText = false;
     for (const page of await listReceiptImages(services.db, receiptId)) {
-      await readPage(services, page);
+      if (await readPage(services, page)) hasText = true;
     }
+    return hasText;
   });
 }
 
-/** Reads a receipt again and returns the new reading. Changes none of the receipt's fields. */
+/** Returns a new reading, or null when no text was found. Changes none of the receipt's fields. */
 export async function rescanReceipt(
   services: Services,
   receiptId: string,
 ): Promise<Reading | null> {
   await freezeReceiptFields(services.db, receiptId);
-  await rereadReceipt(services, receiptId);
-  return getReading(services.db, receiptId);
+  const hasText = await rereadReceipt(services, receiptId);
+  return hasText ? getReading(services.db, receiptId) : null;
 }

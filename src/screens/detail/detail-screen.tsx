@@ -5,6 +5,7 @@ import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Screen } from '../../ui/screen';
+import { showToast } from '../../ui/toast';
 import { deleteReceipts } from '../../workflows/delete-receipts';
 import { discardReviewedOriginals } from '../../workflows/pages/originals';
 import { getReceiptQuery, useInvalidateQueries } from '../shared/queries';
@@ -26,6 +27,7 @@ export function DetailScreen({ navigation, route }: ScreenProps<'Detail'>) {
   const deleteReceipt = useAction(async () => {
     setIsConfirmingDeletion(false);
     await deleteReceipts(services, [receiptId]);
+    showToast('Deleted');
     await invalidateQueries('receipts');
   }, "Couldn't delete this receipt");
 

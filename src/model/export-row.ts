@@ -8,6 +8,7 @@ export interface ExportImage extends Size {
 }
 
 export interface ExportRow extends Omit<ReceiptFields, 'categoryId'> {
+  id: string;
   date: Day;
   categoryName: string;
   status: ReceiptStatus;

@@ -31,6 +31,7 @@ export async function listExportRows(db: Db, receiptIds: string[]): Promise<Expo
     .selectFrom('receipts')
     .leftJoin('categories', 'categories.id', 'categoryId')
     .leftJoin('attachments', 'attachments.receiptId', 'receipts.id')
+    .select('receipts.id')
     .select(['sortDate as date', 'store', 'totalMinor', 'taxMinor', 'currency', 'paymentMethod'])
     .select(['status', 'note', 'attachments.filePath as attachmentPath', IMAGES_JSON.as('images')])
     .select(sql<string>`coalesce(categories.name, ${UNCATEGORIZED_NAME})`.as('categoryName'))

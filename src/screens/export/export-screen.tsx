@@ -9,6 +9,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { useInvalidateQueries } from '../shared/queries';
+import type { ScreenProps } from '../shared/routes';
 import { useServices } from '../shared/services';
 import { useAction } from '../shared/use-action';
 import { FormatPicker } from './format-picker';
@@ -16,11 +17,12 @@ import { JobControls, StatusText } from './job-controls';
 import { PreviewSlip } from './preview-slip';
 import { RangePicker } from './range-picker';
 import { ReceiptOptions } from './receipt-options';
+import { ReceiptsWarning } from './receipts-warning';
 import { SplitSheet } from './split-sheet';
 import { useExportJob } from './use-export-job';
 import { useExportPreview } from './use-export-preview';
 
-export function ExportScreen() {
+export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   const { db, sharing, system } = useServices();
   const invalidateQueries = useInvalidateQueries();
   const currentYear = system.getNow().getFullYear();
@@ -45,7 +47,7 @@ export function ExportScreen() {
   }, "Couldn't open that folder");
   if (!preview) return null;
 
-  const { totals, volumes, duplicateCount = 0 } = preview;
+  const { totals, volumes, duplicateIds = [] } = preview;
   const estimatedByteCount = estimateByteCount(request.format, volumes ?? []);
   const sizeText = volumes
     ? `About ${formatByteCount(estimatedByteCount)}`
@@ -54,6 +56,11 @@ export function ExportScreen() {
   function changeRequest(changes: Partial<ExportRequest>) {
     setRequest({ ...request, ...changes });
     clearResult();
+  }
+
+  function openDetail(receiptId: string) {
+    setIsSplitOpen(false);
+    navigation.navigate('Detail', { receiptId });
   }
 
   function openSplitSheet() {
@@ -70,6 +77,7 @@ export function ExportScreen() {
           exportLabel="Export"
           onExport={() => void startExport(request)}
           onCancel={cancelExport}
+          onOpenReceipt={openDetail}
           idleStatus={
             <StatusText>
               {totals.receiptCount > 0 ? sizeText : 'No receipts in this range'}
@@ -89,9 +97,13 @@ export function ExportScreen() {
       }
     >
       <PreviewSlip selection={request} preview={preview} />
-      {duplicateCount > 0 && (
-        <Banner
-          message={`This range holds ${formatCount(duplicateCount, 'likely duplicate')}, which the totals include.`}
+      {duplicateIds.length > 0 && (
+        <ReceiptsWarning
+          message={`This range holds ${formatCount(duplicateIds.length, 'likely duplicate')}.`}
+          title="Likely duplicates"
+          advice="Each of these looks like another receipt, and the totals count both. Open one to keep or discard it."
+          receiptIds={duplicateIds}
+          onOpenReceipt={(receiptId) => navigation.navigate('Review', { receiptId })}
         />
       )}
       <FormatPicker format={request.format} onChange={(format) => changeRequest({ format })} />
@@ -111,6 +123,7 @@ export function ExportScreen() {
           request={request}
           volumes={volumes}
           onExported={() => rememberRange.run(request.range)}
+          onOpenReceipt={openDetail}
           onClose={() => setIsSplitOpen(false)}
         />
       )}

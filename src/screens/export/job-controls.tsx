@@ -1,13 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatByteCount } from '../../model/format-byte-count';
+import { formatCount } from '../../model/format-count';
 import { Banner } from '../../ui/banner';
 import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { MissingFilesNotice } from './missing-files-notice';
+import { ReceiptsWarning } from './receipts-warning';
 import type { ExportJob } from './use-export-job';
 
 /** A build of at most this many receipts shows its progress only after `PROGRESS_DELAY_MS`. */
@@ -35,14 +36,27 @@ export function StatusText({ children }: { children: string }) {
   );
 }
 
-function ReadyStatus({ job }: { job: Extract<ExportJob, { state: 'ready' }> }) {
-  const { name, byteCount, incompleteRows } = job.file;
+interface ReadyStatusProps {
+  job: Extract<ExportJob, { state: 'ready' }>;
+  onOpenReceipt: (receiptId: string) => void;
+}
+
+function ReadyStatus({ job, onOpenReceipt }: ReadyStatusProps) {
+  const { byteCount, incompleteReceiptIds } = job.file;
   // A cancelled share sheet looks like a completed one, so the text never says "Shared".
-  const verb = job.isForDirectory && !job.isDelivering ? 'Saved' : 'Created';
+  const outcome = job.isForDirectory && !job.isDelivering ? 'Saved to the folder' : 'File created';
   return (
     <>
-      <StatusText>{`${verb} ${name} (${formatByteCount(byteCount)})`}</StatusText>
-      {incompleteRows.length > 0 && <MissingFilesNotice rows={incompleteRows} />}
+      {incompleteReceiptIds.length > 0 && (
+        <ReceiptsWarning
+          message={`An image is missing for ${formatCount(incompleteReceiptIds.length, 'receipt')}.`}
+          title="Missing images"
+          advice="These receipts were exported without a file that is no longer on this phone. Open one to replace its photo."
+          receiptIds={incompleteReceiptIds}
+          onOpenReceipt={onOpenReceipt}
+        />
+      )}
+      <StatusText>{`${outcome} (${formatByteCount(byteCount)})`}</StatusText>
     </>
   );
 }
@@ -53,6 +67,7 @@ interface JobControlsProps {
   exportLabel: string;
   onExport: () => void;
   onCancel: () => void;
+  onOpenReceipt: (receiptId: string) => void;
   /** Shown above the buttons while the job has nothing to report. */
   idleStatus: ReactNode;
   secondaryButton?: ReactNode;
@@ -75,7 +90,7 @@ export function JobControls(props: JobControlsProps) {
           <ProgressBar label={`Building the file… ${job.percent}%`} fraction={job.percent / 100} />
         );
       case 'ready':
-        return <ReadyStatus job={job} />;
+        return <ReadyStatus job={job} onOpenReceipt={props.onOpenReceipt} />;
       case 'failed':
         return (
           <>

@@ -6,14 +6,6 @@ import { useCategories, useSettings } from '../shared/queries';
 import { TotalsSlip } from '../shared/totals-slip';
 import type { ExportPreview } from './use-export-preview';
 
-function describeDrafts({ draftCount, undatedDraftCount }: ExportPreview, includeDrafts: boolean) {
-  const datedDrafts = `${formatCount(draftCount, 'draft')} ${includeDrafts ? 'included' : 'left out'}`;
-  const undatedDrafts = `${formatCount(undatedDraftCount, 'draft')} without a date left out`;
-  return [draftCount > 0 && datedDrafts, undatedDraftCount > 0 && undatedDrafts]
-    .filter(Boolean)
-    .join(' · ');
-}
-
 interface PreviewSlipProps {
   selection: ExportSelection;
   preview: ExportPreview;
@@ -23,16 +15,21 @@ export function PreviewSlip({ selection, preview }: PreviewSlipProps) {
   const categories = useCategories();
   const { dateFormat } = useSettings();
   const { range, categoryIds, includeDrafts } = selection;
-  const draftsDescription = describeDrafts(preview, includeDrafts);
+  const { totals, draftCount, undatedDraftCount } = preview;
   return (
     <TotalsSlip
       title={describeFilter({ range, categoryIds }, categories, dateFormat)}
-      caption={formatCount(preview.totals.receiptCount, 'receipt')}
-      currencies={preview.totals.currencies}
+      caption={formatCount(totals.receiptCount, 'receipt')}
+      currencies={totals.currencies}
     >
-      {draftsDescription !== '' && (
+      {draftCount > 0 && (
         <Text variant="secondary" color="check">
-          {draftsDescription}
+          {`${formatCount(draftCount, 'draft')} ${includeDrafts ? 'included' : 'left out'}`}
+        </Text>
+      )}
+      {undatedDraftCount > 0 && (
+        <Text variant="secondary" color="check">
+          {`${formatCount(undatedDraftCount, 'draft')} without a date left out`}
         </Text>
       )}
     </TotalsSlip>

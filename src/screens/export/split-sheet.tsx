@@ -17,11 +17,13 @@ interface SplitSheetProps {
   request: ExportRequest;
   volumes: DayVolume[];
   onExported: () => void;
+  onOpenReceipt: (receiptId: string) => void;
   onClose: () => void;
 }
 
 /** Lists the parts of a large export, and moves on to the next as each is exported. */
-export function SplitSheet({ request, volumes, onExported, onClose }: SplitSheetProps) {
+export function SplitSheet(props: SplitSheetProps) {
+  const { request, volumes, onExported, onOpenReceipt, onClose } = props;
   const { formatDay } = useFormatters();
   const parts = splitForEmail(request.format, request.range, volumes);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -49,9 +51,10 @@ export function SplitSheet({ request, volumes, onExported, onClose }: SplitSheet
           <JobControls
             job={job}
             receiptCount={selectedPart.receiptCount}
-            exportLabel={`Export part ${selectedIndex + 1} of ${parts.length}`}
+            exportLabel={`Export part ${selectedIndex + 1}`}
             onExport={() => void startExport({ ...request, range: selectedPart.range })}
             onCancel={cancelExport}
+            onOpenReceipt={onOpenReceipt}
             idleStatus={<StatusText>Send each part in an email of its own.</StatusText>}
           />
         )

@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { createExportFilter, type ExportSelection } from '../../model/export-request';
-import { countLikelyDuplicates } from '../../storage/duplicates';
+import { listLikelyDuplicateIds } from '../../storage/duplicates';
 import { listDayVolumes } from '../../storage/export-rows';
 import { countUndatedDrafts, getTotals } from '../../storage/totals';
 import { useServices } from '../shared/services';
 
-/** The totals load first. `volumes` and `duplicateCount` take longer, and follow them. */
+/** The totals load first. `volumes` and `duplicateIds` take longer, and follow them. */
 export function useExportPreview(selection: ExportSelection) {
   const { db } = useServices();
   const filter = createExportFilter(selection);
@@ -22,7 +22,7 @@ export function useExportPreview(selection: ExportSelection) {
     queryKey: ['receipts', 'export-details', filter],
     queryFn: async () => ({
       volumes: await listDayVolumes(db, filter),
-      duplicateCount: await countLikelyDuplicates(db, filter),
+      duplicateIds: await listLikelyDuplicateIds(db, filter),
     }),
     enabled: counts.isSuccess && !counts.isPlaceholderData,
     placeholderData: keepPreviousData,

@@ -15,7 +15,6 @@ import {
   type ExportFormat,
   type ExportRequest,
 } from '../../model/export-request';
-import type { ExportRow } from '../../model/export-row';
 import { listDayVolumes } from '../../storage/export-rows';
 import { getSettings } from '../../storage/settings';
 import { discardFiles } from '../../storage/stored-files';
@@ -36,7 +35,7 @@ const FREE_SPACE_MARGIN = 1.1;
 export interface BuiltExport extends OutgoingFile {
   byteCount: number;
   /** The receipts that were exported without one of their files, because it is missing. */
-  incompleteRows: ExportRow[];
+  incompleteReceiptIds: string[];
 }
 
 interface FormatJob {
@@ -102,7 +101,7 @@ export async function buildExport(
   await assertFreeSpace(services, request);
   const reportLoadProgress = scaleProgress(reportProgress, 0, loadedFraction);
   const contents = await loadExportContents(db, request, reportLoadProgress);
-  const { missingPaths, incompleteRows } = await findMissingFiles(
+  const { missingPaths, incompleteReceiptIds } = await findMissingFiles(
     files,
     format,
     contents.rows,
@@ -119,5 +118,5 @@ export async function buildExport(
   const byteCount = (await files.getInfo(path))?.byteCount ?? 0;
   await reportProgress(1);
   const name = getExportFileName(range, format);
-  return { path, name, mimeType: MIME_TYPES[format], byteCount, incompleteRows };
+  return { path, name, mimeType: MIME_TYPES[format], byteCount, incompleteReceiptIds };
 }

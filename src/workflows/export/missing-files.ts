@@ -16,16 +16,16 @@ export async function findMissingFiles(
   reportProgress: ReportProgress,
 ) {
   const missingPaths = new Set<string>();
-  const incompleteRows = new Set<ExportRow>();
+  const incompleteReceiptIds = new Set<string>();
   if (hasImages(format)) {
     for (const [rowIndex, row] of rows.entries()) {
       await reportProgress(rowIndex / rows.length);
       for (const path of listRequiredPaths(format, row)) {
         if ((await files.getInfo(path))?.byteCount) continue;
         missingPaths.add(path);
-        incompleteRows.add(row);
+        incompleteReceiptIds.add(row.id);
       }
     }
   }
-  return { missingPaths, incompleteRows: [...incompleteRows] };
+  return { missingPaths, incompleteReceiptIds: [...incompleteReceiptIds] };
 }

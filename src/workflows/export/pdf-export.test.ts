@@ -116,10 +116,10 @@ test("a missing image is announced on its receipt's page, and the receipt is rep
   const [image] = await listReceiptImages(services.db, 'damaged');
   await services.files.remove(image.filePath);
 
-  const { bytes, incompleteRows } = await exportFile(services, 'pdf');
+  const { bytes, incompleteReceiptIds } = await exportFile(services, 'pdf');
 
   expect(readPdf(bytes).at(-1).text).toContain('The image file is missing');
-  expect(incompleteRows).toMatchObject([{ store: 'Oak Hardware' }]);
+  expect(incompleteReceiptIds).toEqual(['damaged']);
 });
 
 // Whether the glyphs can be read back depends on the machine's fonts, so this checks the HTML.

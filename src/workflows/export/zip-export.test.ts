@@ -76,9 +76,9 @@ test('a missing image is left out, and its receipt is reported', async () => {
   const [firstImage] = await listReceiptImages(services.db, 'damaged');
   await services.files.remove(firstImage.filePath);
 
-  const { bytes, incompleteRows } = await exportFile(services, 'zip');
+  const { bytes, incompleteReceiptIds } = await exportFile(services, 'zip');
 
-  expect(incompleteRows.map(({ store }) => store)).toEqual(['Damaged']);
+  expect(incompleteReceiptIds).toEqual(['damaged']);
   expect(Object.keys(readZip(bytes))).toEqual([
     '2026-03-14_Damaged_42.50_2.jpg',
     '2026-03-14_Intact_42.50_1.jpg',

@@ -3,7 +3,7 @@ import type { ExportRow } from '../model/export-row';
 import type { CsvSeparator } from '../model/settings';
 import type { FileWriter } from '../ports/files';
 import { COLUMNS, createRecordFormatter } from './columns';
-import { processInBatches, type ReportProgress } from './progress';
+import { processInBatches, type ReportProgress } from '../model/progress';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const DELIMITERS: Record<CsvSeparator, string> = { comma: ',', semicolon: ';' };

@@ -3,7 +3,7 @@ import type { CsvSeparator } from '../model/settings';
 import type { Ports } from '../ports/ports';
 import { writeCsv } from './csv';
 import { createFileNamer } from './file-names';
-import { scaleProgress, type ReportProgress } from './progress';
+import { scaleProgress, type ReportProgress } from '../model/progress';
 import { writeFile } from './write-file';
 
 const INDEX_FILE_NAME = 'index.csv';

@@ -1,5 +1,5 @@
 import type { ExportRow } from '../../model/export-row';
-import { processInBatches, type ReportProgress } from '../progress';
+import { processInBatches, type ReportProgress } from '../../model/progress';
 import { createRow, fitColumns, joinBlocks, paginateBlocks, type Block } from './blocks';
 import { formatFields } from './format-fields';
 import { getContentSize, type ReportOptions, type ReportPage } from './page-layout';

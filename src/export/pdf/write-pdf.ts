@@ -1,6 +1,6 @@
 import type { ExportContents } from '../../model/export-request';
 import type { FileWriter } from '../../ports/files';
-import { processInBatches, scaleProgress, type ReportProgress } from '../progress';
+import { processInBatches, scaleProgress, type ReportProgress } from '../../model/progress';
 import { createCoverPages } from './cover-pages';
 import type { ReportOptions, ReportPage } from './page-layout';
 import { openPdfMerger } from './pdf-merger';

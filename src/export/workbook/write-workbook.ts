@@ -9,7 +9,7 @@ import { getCurrencyExponent } from '../../model/currency';
 import type { ExportContents } from '../../model/export-request';
 import type { FileWriter } from '../../ports/files';
 import { COLUMNS, createRecordFormatter, type ExportRecord } from '../columns';
-import { processInBatches, scaleProgress, type ReportProgress } from '../progress';
+import { processInBatches, scaleProgress, type ReportProgress } from '../../model/progress';
 import {
   createWorkbookTemplate,
   RECEIPTS_SHEET_PATH,

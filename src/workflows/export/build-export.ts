@@ -3,9 +3,9 @@ import { estimateByteCount } from '../../export/file-size';
 import {
   createProgressReporter,
   scaleProgress,
-  type BuildOptions,
+  type JobOptions,
   type ReportProgress,
-} from '../../export/progress';
+} from '../../model/progress';
 import { writeFile } from '../../export/write-file';
 import { StorageFullError } from '../../model/errors';
 import {
@@ -91,7 +91,7 @@ export async function buildExport(
   services: Services,
   request: ExportRequest,
   path: string,
-  options: BuildOptions,
+  options: JobOptions,
 ): Promise<BuiltExport> {
   const { db, files } = services;
   const { format, range } = request;

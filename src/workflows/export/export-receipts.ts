@@ -1,4 +1,4 @@
-import type { BuildOptions } from '../../export/progress';
+import type { JobOptions } from '../../model/progress';
 import { DIRECTORIES } from '../../model/directories';
 import type { ExportRequest } from '../../model/export-request';
 import type { ExternalDirectory } from '../../ports/sharing';
@@ -7,7 +7,7 @@ import { shareOutgoingFile } from '../outgoing-files';
 import type { Services } from '../services';
 import { buildExport, type BuiltExport } from './build-export';
 
-interface ExportOptions extends BuildOptions {
+interface ExportOptions extends JobOptions {
   /** Receives the file instead of the share sheet. */
   outputDirectory?: ExternalDirectory;
   /** Called when the file is complete, before it is shared or saved. */

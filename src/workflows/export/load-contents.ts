@@ -1,4 +1,4 @@
-import { processInBatches, type ReportProgress } from '../../export/progress';
+import { processInBatches, type ReportProgress } from '../../model/progress';
 import {
   createExportFilter,
   type ExportContents,

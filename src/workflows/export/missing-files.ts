@@ -1,4 +1,4 @@
-import type { ReportProgress } from '../../export/progress';
+import type { ReportProgress } from '../../model/progress';
 import { hasImages, type ExportFormat } from '../../model/export-request';
 import type { ExportRow } from '../../model/export-row';
 import type { Files } from '../../ports/files';

@@ -1,19 +1,19 @@
-/** How long a build may occupy the JavaScript thread before it lets the screen update. */
+/** How long a job may occupy the JavaScript thread before it lets the screen update. */
 const TIME_SLICE_MS = 40;
 const BATCH_SIZE = 200;
 
 /**
  * Reports a fraction from 0 to 1. Awaiting it lets the screen update, and it rejects once the
- * build has been cancelled.
+ * job has been cancelled.
  */
 export type ReportProgress = (fraction: number) => Promise<void>;
 
-export interface BuildOptions {
+export interface JobOptions {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
 }
 
-export function createProgressReporter({ signal, onProgress }: BuildOptions): ReportProgress {
+export function createProgressReporter({ signal, onProgress }: JobOptions): ReportProgress {
   let sliceStartMs = -Infinity;
   return async (fraction) => {
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
@@ -21,7 +21,7 @@ export function createProgressReporter({ signal, onProgress }: BuildOptions): Re
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartMs = performance.now();
     }
-    if (signal?.aborted) throw new Error('The export was aborted through its signal');
+    if (signal?.aborted) throw new Error('The job was aborted through its signal');
   };
 }
 

@@ -90,7 +90,7 @@ test('pages and PDFs, but no originals, can be saved out without a database', as
 
   await shareStoredImages(ports);
 
-  const entries = await unzipEntries(sharedFiles[0].bytes);
+  const entries = unzipEntries(sharedFiles[0].bytes);
   expect([...entries.keys()]).toEqual([expect.stringMatching(/^attachments\//), page.filePath]);
 });
 

@@ -8,6 +8,9 @@ import { createTestPorts } from '../stand-ins/test-ports';
 import { FaultInjector, FAULTS } from './fault-injector';
 import { createLibrary, SCENARIOS } from './scenarios';
 
+// Edge detection writes nothing, and would take half of the sweep's time.
+jest.mock('../../src/scan/crop/detect-corners', () => ({ detectReceiptCorners: () => null }));
+
 const pointCountsByFault = Object.fromEntries(Object.values(FAULTS).map((fault) => [fault, 0]));
 let installation;
 

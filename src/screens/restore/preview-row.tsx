@@ -28,7 +28,11 @@ export function PreviewRow({ item, onToggle, isSelected }: PreviewRowProps) {
     return totalMinor === null ? day : `${day} · ${formatMoney(totalMinor, currency)}`;
   }
 
-  const { localVersion } = item;
+  function formatSummary(receipt: ReceiptSummary): string {
+    return `${getStoreLabel(receipt)} · ${formatDetails(receipt)}`;
+  }
+
+  const localSummary = formatSummary(item.localVersion ?? item);
   const rowStyle = [styles.row, { backgroundColor: palette.paper, borderColor: palette.rule }];
   const texts = (
     <View style={styles.texts}>
@@ -36,9 +40,9 @@ export function PreviewRow({ item, onToggle, isSelected }: PreviewRowProps) {
       <Text variant="secondary" color="inkSoft" isAmount>
         {formatDetails(item)}
       </Text>
-      {localVersion && (
+      {localSummary !== formatSummary(item) && (
         <Text variant="caption" color="check" isAmount>
-          {`Replaces ${getStoreLabel(localVersion)} · ${formatDetails(localVersion)}`}
+          {`Replaces ${localSummary}`}
         </Text>
       )}
     </View>

@@ -85,9 +85,10 @@ export function SaveBackupPanel({ backup, onClose }: SaveBackupPanelProps) {
   if (isShared) {
     return (
       <>
+        <OmissionBanners backup={backup} />
         <Prompt
           title="Did you save the backup?"
-          message="The app can't see whether you finished sharing it."
+          message="The app can't see whether you finished sharing it, so it counts as your last backup only if you say so."
         />
         <ButtonRow>
           <Button

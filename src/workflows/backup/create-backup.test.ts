@@ -31,7 +31,7 @@ function createExifPhoto() {
 test('a backup can be read and checked without the app', async () => {
   await seedReceipts(services, [{ categoryId: 'travel', pageCount: 1 }]);
 
-  const entries = await unzipEntries(await createBackupBytes(services));
+  const entries = unzipEntries(await createBackupBytes(services));
 
   const imagePath = 'images/2026-03-14_1_1.jpg';
   expect(JSON.parse(entries.get('receipts/00001.json'))).toMatchObject([

@@ -1,3 +1,9 @@
+import {
+  createProgressReporter,
+  scaleProgress,
+  type BuildOptions,
+  type ReportProgress,
+} from '../../export/progress';
 import { getLocalDay } from '../../model/day';
 import { DIRECTORIES } from '../../model/directories';
 import { StorageFullError } from '../../model/errors';
@@ -7,8 +13,9 @@ import { getSettings } from '../../storage/settings';
 import { discardFiles } from '../../storage/stored-files';
 import type { OutgoingFile } from '../outgoing-files';
 import type { Services } from '../services';
+import { createArchiveOptions } from './archive-options';
 import { BackupDirectory } from './backup-directory';
-import { assertFreeSpace, createStepOptions, reportProgress, type JobOptions } from './backup-job';
+import { assertFreeSpace } from '../free-space';
 import { writeManifest } from './manifest';
 import { writeRecords, type RecordCounts } from './write-records';
 
@@ -24,7 +31,11 @@ export interface CreatedBackup extends RecordCounts {
   createdAt: string;
 }
 
-async function stageBackup(services: Services, directory: BackupDirectory, options: JobOptions) {
+async function stageBackup(
+  services: Services,
+  directory: BackupDirectory,
+  reportProgress: ReportProgress,
+) {
   const { db, files, system } = services;
   const createdAt = system.getNow().toISOString();
   const { receiptCount, fileByteCount } = await getLibrarySize(db);
@@ -32,7 +43,7 @@ async function stageBackup(services: Services, directory: BackupDirectory, optio
   await assertFreeSpace(files, 2 * (fileByteCount + receiptCount * OVERHEAD_BYTES_PER_RECEIPT));
 
   const { recordFiles, counts } = await writeRecords(services, directory, (writtenCount) =>
-    reportProgress(options, writtenCount / receiptCount),
+    reportProgress(Math.min(writtenCount / receiptCount, 1)),
   );
   const userCategories = (await listCategories(db)).filter((category) => !category.isSystem);
   await writeManifest(directory, {
@@ -59,22 +70,21 @@ async function verifyArchive(services: Services, archivePath: string, directory:
 
 export async function createBackup(
   services: Services,
-  options: JobOptions = {},
+  options: BuildOptions = {},
 ): Promise<CreatedBackup> {
   const { archiver, files, system } = services;
   const directory = new BackupDirectory(services, `${DIRECTORIES.temporary}/${system.createId()}`);
   const path = `${directory.rootPath}.zip`;
   const name = `receipts-backup_${getLocalDay(system.getNow())}.zip`;
+  const reportProgress = createProgressReporter(options);
+  const reportStagingProgress = scaleProgress(reportProgress, 0, STAGING_END_FRACTION);
+  const reportZipProgress = scaleProgress(reportProgress, STAGING_END_FRACTION, 1);
   try {
-    const stagingOptions = createStepOptions(options, 0, STAGING_END_FRACTION);
-    const summary = await stageBackup(services, directory, stagingOptions);
-    await archiver.zip(
-      directory.rootPath,
-      path,
-      createStepOptions(options, STAGING_END_FRACTION, 1),
-    );
+    const summary = await stageBackup(services, directory, reportStagingProgress);
+    const zipOptions = createArchiveOptions(reportZipProgress, options.signal);
+    await archiver.zip(directory.rootPath, path, zipOptions);
     const byteCount = await verifyArchive(services, path, directory);
-    reportProgress(options, 1);
+    await reportProgress(1);
     return { ...summary, byteCount, file: { path, name, mimeType: 'application/zip' } };
   } catch (error) {
     await discardFiles(files, [path]);

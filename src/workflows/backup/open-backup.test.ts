@@ -25,7 +25,7 @@ beforeAll(async () => {
   source = await startApp(await createTestPorts());
   await seedReceipts(source, [{ store: 'Bäckerei 店', pageCount: 1 }]);
   backupBytes = await createBackupBytes(source);
-  entries = await unzipEntries(backupBytes);
+  entries = unzipEntries(backupBytes);
 });
 
 beforeEach(async () => {

@@ -1,10 +1,16 @@
+import {
+  createProgressReporter,
+  scaleProgress,
+  type BuildOptions,
+  type ReportProgress,
+} from '../../export/progress';
 import { DIRECTORIES } from '../../model/directories';
 import type { PickedFile } from '../../ports/files';
 import { discardFiles } from '../../storage/stored-files';
 import type { Services } from '../services';
+import { createArchiveOptions } from './archive-options';
 import type { BackupDirectory } from './backup-directory';
 import { listRecordFiles, MANIFEST_PATH, recordListSchema, type Manifest } from './backup-format';
-import { createStepOptions, reportProgress, type JobOptions } from './backup-job';
 import { InvalidBackupError } from './invalid-backup-error';
 import { readManifest } from './manifest';
 import { decideMerge } from './merge-rules';
@@ -30,7 +36,7 @@ export interface OpenedBackup {
 async function verifyRecords(
   { db, files }: Services,
   { directory, manifest }: Pick<OpenedBackup, 'directory' | 'manifest'>,
-  options: JobOptions,
+  reportProgress: ReportProgress,
 ): Promise<RestorePreview> {
   const preview = await createEmptyPreview(db, manifest);
   const receiptIds = new Set<string>();
@@ -42,7 +48,7 @@ async function verifyRecords(
       }
       receiptIds.add(record.id);
       for (const file of listRecordFiles(record)) await directory.verifyFile(file);
-      reportProgress(options, receiptIds.size / manifest.receiptCount);
+      await reportProgress(receiptIds.size / manifest.receiptCount);
     }
     addToPreview(preview, await decideMerge(db, files, records));
   }
@@ -57,16 +63,18 @@ async function verifyRecords(
 export async function openBackup(
   services: Services,
   pickedFile: PickedFile,
-  options: JobOptions = {},
+  options: BuildOptions = {},
 ): Promise<OpenedBackup> {
   const workDirectory = `${DIRECTORIES.temporary}/${services.system.createId()}`;
-  const unpackingOptions = createStepOptions(options, 0, UNPACKING_END_FRACTION);
-  const verifyingOptions = createStepOptions(options, UNPACKING_END_FRACTION, 1);
+  const reportProgress = createProgressReporter(options);
+  const reportUnzipProgress = scaleProgress(reportProgress, 0, UNPACKING_END_FRACTION);
+  const reportVerifyProgress = scaleProgress(reportProgress, UNPACKING_END_FRACTION, 1);
+  const unzipOptions = createArchiveOptions(reportUnzipProgress, options.signal);
   try {
-    const directory = await unpackBackup(services, pickedFile, workDirectory, unpackingOptions);
+    const directory = await unpackBackup(services, pickedFile, workDirectory, unzipOptions);
     const manifest = await readManifest(directory);
-    const preview = await verifyRecords(services, { directory, manifest }, verifyingOptions);
-    reportProgress(options, 1);
+    const preview = await verifyRecords(services, { directory, manifest }, reportVerifyProgress);
+    await reportProgress(1);
     return { workDirectory, directory, manifest, preview };
   } catch (error) {
     await discardFiles(services.files, [workDirectory]);

@@ -1,3 +1,4 @@
+import { createProgressReporter, type BuildOptions } from '../../export/progress';
 import { foldCase } from '../../model/fold-text';
 import { appendCategory, deleteCategory, listCategories } from '../../storage/categories';
 import { deleteReceiptRow } from '../../storage/receipts';
@@ -8,12 +9,11 @@ import { discardFiles, listReferencedPaths } from '../../storage/stored-files';
 import { runInTransaction } from '../../storage/transaction';
 import type { Services } from '../services';
 import { recordListSchema, type BackupFile, type Manifest } from './backup-format';
-import { reportProgress, type JobOptions } from './backup-job';
 import { insertRecord } from './insert-record';
 import { decideMerge, isLibraryUnused } from './merge-rules';
 import type { OpenedBackup } from './open-backup';
 
-interface RestoreOptions extends JobOptions {
+interface RestoreOptions extends BuildOptions {
   /** The receipts deleted here that the user has chosen to bring back. */
   selectedDeletedIds?: ReadonlySet<string>;
 }
@@ -65,10 +65,14 @@ async function mergeBackup(
   const resolveCategoryId = await createCategoryResolver(services);
   for (const name of manifest.categories) await resolveCategoryId(name);
 
+  const reportProgress = createProgressReporter(options);
+  let visitedCount = 0;
   let restoredCount = 0;
-  for (const [fileIndex, recordFile] of manifest.recordFiles.entries()) {
+  for (const recordFile of manifest.recordFiles) {
     const records = await directory.readVerifiedJson(recordFile, recordListSchema);
     for (const { action, record } of await decideMerge(db, files, records)) {
+      visitedCount += 1;
+      await reportProgress(visitedCount / manifest.receiptCount);
       if (action === 'keep') continue;
       if (action === 'ask' && !options.selectedDeletedIds?.has(record.id)) continue;
       if (action === 'overwrite') {
@@ -83,7 +87,6 @@ async function mergeBackup(
       );
       restoredCount += 1;
     }
-    reportProgress(options, (fileIndex + 1) / manifest.recordFiles.length);
   }
   return restoredCount;
 }

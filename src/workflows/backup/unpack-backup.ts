@@ -1,10 +1,10 @@
 import { StorageFullError } from '../../model/errors';
-import type { ArchiveEntry } from '../../ports/archiver';
+import type { ArchiveEntry, ArchiveOptions } from '../../ports/archiver';
 import type { PickedFile } from '../../ports/files';
 import type { Services } from '../services';
 import { BackupDirectory, MAX_FILE_BYTES } from './backup-directory';
 import { MANIFEST_CHECKSUM_PATH } from './backup-format';
-import { assertFreeSpace, type JobOptions } from './backup-job';
+import { assertFreeSpace } from '../free-space';
 import { InvalidBackupError } from './invalid-backup-error';
 
 // 50,000 receipts of five pages and a PDF each make 550,000 entries.
@@ -53,7 +53,7 @@ export async function unpackBackup(
   services: Services,
   pickedFile: PickedFile,
   workDirectory: string,
-  options: JobOptions,
+  options: ArchiveOptions,
 ): Promise<BackupDirectory> {
   const { archiver, files } = services;
   const archivePath = `${workDirectory}/backup.zip`;

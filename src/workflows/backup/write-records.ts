@@ -95,7 +95,7 @@ function readNextBatch(db: Db, previousBatch: StoredReceipt[]): Promise<StoredRe
 export async function writeRecords(
   { db, files }: Services,
   directory: BackupDirectory,
-  onReceipt: (writtenCount: number) => void,
+  onReceipt: (writtenCount: number) => Promise<void>,
 ): Promise<{ recordFiles: BackupFile[]; counts: RecordCounts }> {
   const recordFiles: BackupFile[] = [];
   const counts = { receiptCount: 0, pendingFileCount: 0, missingFileCount: 0 };
@@ -109,7 +109,7 @@ export async function writeRecords(
       const record = await copyReceipt({ files, directory }, stored, counts.receiptCount);
       counts.missingFileCount += countFiles(stored) - countFiles(record);
       records.push(record);
-      onReceipt(counts.receiptCount);
+      await onReceipt(counts.receiptCount);
     }
     recordFiles.push(await writeRecordFile(directory, records, recordFiles.length + 1));
     batch = await readNextBatch(db, batch);

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import type { BuildOptions } from '../../export/progress';
+import type { JobOptions } from '../../model/progress';
 import { useAction } from './use-action';
 
 /** A long action with progress. `cancel` or unmounting aborts it, which is not an error. */
 export function useJob<Input = void>(
-  perform: (options: BuildOptions, input: Input) => Promise<unknown>,
+  perform: (options: JobOptions, input: Input) => Promise<unknown>,
 ) {
   const [fraction, setFraction] = useState(0);
   const controllerRef = useRef<AbortController>(null);

@@ -1,4 +1,4 @@
-import type { ReportProgress } from '../../export/progress';
+import type { ReportProgress } from '../../model/progress';
 import type { ArchiveOptions } from '../../ports/archiver';
 
 export function createArchiveOptions(

@@ -1,9 +1,9 @@
 import {
   createProgressReporter,
   scaleProgress,
-  type BuildOptions,
+  type JobOptions,
   type ReportProgress,
-} from '../../export/progress';
+} from '../../model/progress';
 import { getLocalDay } from '../../model/day';
 import { DIRECTORIES } from '../../model/directories';
 import { StorageFullError } from '../../model/errors';
@@ -70,7 +70,7 @@ async function verifyArchive(services: Services, archivePath: string, directory:
 
 export async function createBackup(
   services: Services,
-  options: BuildOptions = {},
+  options: JobOptions = {},
 ): Promise<CreatedBackup> {
   const { archiver, files, system } = services;
   const directory = new BackupDirectory(services, `${DIRECTORIES.temporary}/${system.createId()}`);

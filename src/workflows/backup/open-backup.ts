@@ -1,9 +1,9 @@
 import {
   createProgressReporter,
   scaleProgress,
-  type BuildOptions,
+  type JobOptions,
   type ReportProgress,
-} from '../../export/progress';
+} from '../../model/progress';
 import { DIRECTORIES } from '../../model/directories';
 import type { PickedFile } from '../../ports/files';
 import { discardFiles } from '../../storage/stored-files';
@@ -63,7 +63,7 @@ async function verifyRecords(
 export async function openBackup(
   services: Services,
   pickedFile: PickedFile,
-  options: BuildOptions = {},
+  options: JobOptions = {},
 ): Promise<OpenedBackup> {
   const workDirectory = `${DIRECTORIES.temporary}/${services.system.createId()}`;
   const reportProgress = createProgressReporter(options);

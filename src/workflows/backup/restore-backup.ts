@@ -1,4 +1,4 @@
-import { createProgressReporter, type BuildOptions } from '../../export/progress';
+import { createProgressReporter, type JobOptions } from '../../model/progress';
 import { foldCase } from '../../model/fold-text';
 import { appendCategory, deleteCategory, listCategories } from '../../storage/categories';
 import { deleteReceiptRow } from '../../storage/receipts';
@@ -13,7 +13,7 @@ import { insertRecord } from './insert-record';
 import { decideMerge, isLibraryUnused } from './merge-rules';
 import type { OpenedBackup } from './open-backup';
 
-interface RestoreOptions extends BuildOptions {
+interface RestoreOptions extends JobOptions {
   /** The receipts deleted here that the user has chosen to bring back. */
   selectedDeletedIds?: ReadonlySet<string>;
 }

@@ -1,4 +1,4 @@
-import type { Frame, Point } from './geometry';
+import { scalePoint, type Frame, type Point } from './geometry';
 import type { SourceLine } from './reading';
 import type { PageText } from './recognized-text';
 
@@ -19,8 +19,7 @@ function getCenterY(frame: Frame): number {
  */
 export function listTappedLines(pageText: PageText, pageIndex: number, point: Point): SourceLine[] {
   const lines = pageText.lines.flatMap(({ text, frame }) => (frame ? [{ text, frame }] : []));
-  const x = point.x * pageText.width;
-  const y = point.y * pageText.height;
+  const { x, y } = scalePoint(point, pageText);
   const measureDistance = (frame: Frame) =>
     Math.hypot(measureGap(x, frame.left, frame.width), y - getCenterY(frame));
 

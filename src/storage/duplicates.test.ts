@@ -2,7 +2,7 @@ import { seedReceipts } from '../../test/fixtures/seed-receipts';
 import { createTestPorts } from '../../test/stand-ins/test-ports';
 import { startApp } from '../workflows/start-app';
 import { insertAttachment } from './attachments';
-import { countLikelyDuplicates, findDuplicate, markDuplicatesKept } from './duplicates';
+import { findDuplicate, listLikelyDuplicateIds, markDuplicatesKept } from './duplicates';
 import { getReceipt } from './receipts';
 
 const PARKING = { store: 'City Parking', date: '2026-03-04', totalMinor: 200 };
@@ -86,16 +86,16 @@ describe('findDuplicate', () => {
   });
 });
 
-describe('countLikelyDuplicates', () => {
-  test('counts every copy after the first', async () => {
+describe('listLikelyDuplicateIds', () => {
+  test('lists every copy after the first', async () => {
     await seedReceipts(services, [PARKING, PARKING, PARKING, { ...PARKING, store: 'City Bakery' }]);
-    expect(await countLikelyDuplicates(services.db, {})).toBe(2);
+    expect(await listLikelyDuplicateIds(services.db, {})).toHaveLength(2);
   });
 
   test('leaves out a pair that was kept', async () => {
     const [first, second] = await seedReceipts(services, [PARKING, PARKING]);
     await markDuplicatesKept(services.db, [second.id, first.id]);
-    expect(await countLikelyDuplicates(services.db, {})).toBe(0);
+    expect(await listLikelyDuplicateIds(services.db, {})).toEqual([]);
   });
 
   test.each([
@@ -104,21 +104,21 @@ describe('countLikelyDuplicates', () => {
     { range: { from: '2025-01-01', to: '2025-12-31' } },
   ])('leaves out a pair that the filter %j does not hold whole', async (filter) => {
     await seedReceipts(services, [{ ...PARKING, categoryId: 'travel' }, PARKING_DRAFT]);
-    expect(await countLikelyDuplicates(services.db, filter)).toBe(0);
+    expect(await listLikelyDuplicateIds(services.db, filter)).toEqual([]);
   });
 
-  test('counts a copy of the same photo with other values', async () => {
+  test('lists a copy of the same photo with other values', async () => {
     await seedWithSamePhoto([{ store: 'Oak Hardware' }, PARKING]);
-    expect(await countLikelyDuplicates(services.db, {})).toBe(1);
+    expect(await listLikelyDuplicateIds(services.db, {})).toHaveLength(1);
   });
 
-  test('counts a copy once when both its photo and its values repeat', async () => {
+  test('lists a copy once when both its photo and its values repeat', async () => {
     await seedWithSamePhoto([PARKING, PARKING]);
-    expect(await countLikelyDuplicates(services.db, {})).toBe(1);
+    expect(await listLikelyDuplicateIds(services.db, {})).toHaveLength(1);
   });
 
-  test('does not count a receipt that has the same photo on two of its pages', async () => {
+  test('does not list a receipt that has the same photo on two of its pages', async () => {
     await seedWithSamePhoto([{ pageCount: 2 }]);
-    expect(await countLikelyDuplicates(services.db, {})).toBe(0);
+    expect(await listLikelyDuplicateIds(services.db, {})).toEqual([]);
   });
 });

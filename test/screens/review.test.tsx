@@ -138,7 +138,7 @@ test('typing the name of a known store fills in its category', async () => {
   expect(await screen.findByRole('button', { name: 'Category Supplies' })).toBeOnTheScreen();
 });
 
-test('the second press of a double tap does not save the next receipt', () => {
+test('"Save and next" ignores a press that arrives as its receipt appears', () => {
   const onSave = jest.fn();
   render(<SaveBar isInQueue onSave={onSave} />);
 

@@ -46,7 +46,7 @@ function ReviewQueue({ receiptIds }: { receiptIds: string[] }) {
       setIndex(index + 1);
       return;
     }
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast(
       draftCount === 0 ? 'All reviewed' : `${formatCount(draftCount, 'receipt')} left for later`,
     );

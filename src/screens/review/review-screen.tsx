@@ -25,7 +25,8 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
   const invalidateQueries = useInvalidateQueries();
 
   async function leaveScreen(outcome: ReviewOutcome) {
-    navigation.goBack();
+    // The user may have gone back already while the write was running.
+    if (navigation.isFocused()) navigation.goBack();
     showToast(CONFIRMATIONS[outcome]);
     await invalidateQueries('receipts');
   }

@@ -8,6 +8,7 @@ import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import type { ScreenProps } from '../shared/routes';
 import { useServices } from '../shared/services';
 import { useAction } from '../shared/use-action';
@@ -51,28 +52,34 @@ export function BatchScreen({ navigation }: ScreenProps<'Batch'>) {
   const shooting = useAction(() => queue.runWhilePaused(shootUntilCancelled));
   const error = picking.error ?? shooting.error;
 
+  const actions =
+    shooting.isPending && shotCount > 0 ? (
+      <>
+        <Text isStrong>{formatCount(shotCount, 'receipt')} saved</Text>
+        <Button label="Done" onPress={returnToList} style={MAIN_ACTION_STYLE} />
+      </>
+    ) : (
+      <>
+        <Button
+          label="Take photos"
+          icon="camera-outline"
+          variant="outlined"
+          isBusy={shooting.isPending}
+          onPress={() => shooting.run()}
+          style={MAIN_ACTION_STYLE}
+        />
+        <Button
+          label="Choose from Photos"
+          icon="image-multiple-outline"
+          isBusy={picking.isPending}
+          onPress={() => picking.run()}
+          style={MAIN_ACTION_STYLE}
+        />
+      </>
+    );
+
   return (
-    <Screen
-      actions={
-        <>
-          <Button
-            label="Take photos"
-            icon="camera-outline"
-            variant="outlined"
-            isBusy={shooting.isPending}
-            onPress={() => shooting.run()}
-            style={MAIN_ACTION_STYLE}
-          />
-          <Button
-            label="Choose from Photos"
-            icon="image-multiple-outline"
-            isBusy={picking.isPending}
-            onPress={() => picking.run()}
-            style={MAIN_ACTION_STYLE}
-          />
-        </>
-      }
-    >
+    <Screen actions={actions}>
       {error && (
         <Banner tone="error" message={getUserMessage(error, "Couldn't add this photo.")}>
           {error instanceof PermissionDeniedError && (
@@ -86,11 +93,7 @@ export function BatchScreen({ navigation }: ScreenProps<'Batch'>) {
       )}
       <EmptyState
         icon="image-multiple-outline"
-        title={
-          shotCount === 0
-            ? 'One photo for each receipt'
-            : `${formatCount(shotCount, 'receipt')} saved`
-        }
+        title="One photo for each receipt"
         message={`Choose up to ${MAX_BATCH_SIZE} photos, or keep shooting until you close the camera. They are read while you use the app.`}
       />
     </Screen>

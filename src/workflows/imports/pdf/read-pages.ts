@@ -1,3 +1,4 @@
+import type { Reading } from '../../../model/reading';
 import { MAX_PAGE_COUNT, type PageFiles } from '../../../model/receipt-image';
 import type { PageText } from '../../../model/recognized-text';
 import { listRenderedPaths } from '../../pages/page-files';
@@ -65,17 +66,20 @@ async function parsePages({ services: { db, system } }: Conversion, pages: PdfPa
   return { pages, parsed: await parsePageTexts(db, system, pageTexts) };
 }
 
-/** A text layer that holds no total may be garbled, or just the header above a picture. */
+/** Otherwise the text layer may be garbled, or just the header above a picture. */
+function isReadingPlausible({ total, date, isRefund }: Reading): boolean {
+  return isRefund || (total !== null && (!total.isDoubtful || date !== null));
+}
+
 async function parseWithOcrFallback(conversion: Conversion, pages: PdfPage[]) {
   const textLayerResult = await parsePages(conversion, pages);
-  const { total, isRefund } = textLayerResult.parsed.reading;
-  if (total || isRefund) return textLayerResult;
+  if (isReadingPlausible(textLayerResult.parsed.reading)) return textLayerResult;
   const ocrPages = [...pages];
   for (const page of pages.slice(0, MAX_PAGE_COUNT)) {
     ocrPages[page.pageIndex] = await recognizePage(conversion, page);
   }
   const ocrResult = await parsePages(conversion, ocrPages);
-  return ocrResult.parsed.reading.total ? ocrResult : textLayerResult;
+  return isReadingPlausible(ocrResult.parsed.reading) ? ocrResult : textLayerResult;
 }
 
 /** Parses all pages as one receipt, and writes the files of the pages to store. Changes no row. */

@@ -54,6 +54,18 @@ test('full storage stops the queue and sets no file aside', async () => {
   expect(await app.listFailures()).toEqual([]);
 });
 
+test('files whose drafts do not fit in storage are named, and their copies are removed', async () => {
+  jest.spyOn(app.services.db, 'transaction').mockReturnValueOnce({
+    execute: () => Promise.reject(new StorageFullError()),
+  });
+  await app.importFiles([createPhoto('1.jpg'), createPhoto('2.jpg')]);
+  expect(await app.listFailures()).toEqual([
+    '1.jpg: Not enough storage',
+    '2.jpg: Not enough storage',
+  ]);
+  expect(await app.listStoredNames()).toEqual([]);
+});
+
 test('attempts that met full storage do not count as crashes', async () => {
   const writeBytes = fillStorage();
   await app.importFiles([createPhoto()]);

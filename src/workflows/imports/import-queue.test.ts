@@ -78,6 +78,7 @@ test('a file on which the app has died twice is set aside, and the rest are read
 test('stop finishes the current photo and leaves the rest', async () => {
   const resumeReading = await addPhotosAndSuspend(3, 1);
   await Promise.all([app.queue.stop(), resumeReading()]);
+  // A second call would wait for the next photo, had the queue gone on to it.
   await app.queue.stop();
   expect(await listTotals()).toEqual([4250, null, null]);
 });

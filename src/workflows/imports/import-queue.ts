@@ -1,10 +1,6 @@
 import pLimit from 'p-limit';
 import { getUserMessage, UserFacingError } from '../../model/errors';
-import {
-  DEFAULT_FAILURE_MESSAGE,
-  MAX_BATCH_SIZE,
-  type PendingImport,
-} from '../../model/pending-import';
+import { MAX_BATCH_SIZE, type PendingImport } from '../../model/pending-import';
 import type { PickedFile } from '../../ports/files';
 import {
   countWaitingImports,
@@ -21,7 +17,10 @@ import { discardImport } from './discard-import';
 import { ImportAbortedError } from './import-job';
 import { INITIAL_QUEUE_STATE, QueueStore } from './queue-state';
 import { readInterruptedDraft } from './read-interrupted-draft';
-import { saveFileAsDraft } from './save-file';
+import { saveFileAsDraft, saveFilesAsDrafts } from './save-files';
+
+/** A commit costs more than copying a photo. */
+const FILES_PER_COMMIT = 10;
 
 /** Reads the files in `pendingImports` one at a time. The table is the queue, so it survives restarts. */
 class ImportQueue extends QueueStore {
@@ -100,9 +99,8 @@ class ImportQueue extends QueueStore {
     }
     this.setState({ unsavedCount: this.state.unsavedCount + files.length });
     await this.runWhilePaused(async () => {
-      for (const file of files) {
-        await this.saveFile(file).catch((error) => this.rejectFile(file, error));
-        this.setState({ unsavedCount: this.state.unsavedCount - 1 });
+      for (let index = 0; index < files.length; index += FILES_PER_COMMIT) {
+        await this.saveFiles(files.slice(index, index + FILES_PER_COMMIT));
       }
     });
   }
@@ -141,9 +139,13 @@ class ImportQueue extends QueueStore {
     this.incrementRevision();
   }
 
-  private rejectFile({ name: fileName }: PickedFile, error: unknown): void {
-    const failureMessage = getUserMessage(error, DEFAULT_FAILURE_MESSAGE);
-    this.setState({ rejectedFiles: [...this.state.rejectedFiles, { fileName, failureMessage }] });
+  private async saveFiles(files: PickedFile[]): Promise<void> {
+    const failedFiles = await saveFilesAsDrafts(this.services, files);
+    this.setState({
+      unsavedCount: this.state.unsavedCount - files.length,
+      totalCount: this.state.totalCount + files.length - failedFiles.length,
+      rejectedFiles: [...this.state.rejectedFiles, ...failedFiles],
+    });
   }
 
   private stopOnError(error: unknown): void {

@@ -32,7 +32,11 @@ export const INITIAL_SCHEMA = [
     sortDate TEXT NOT NULL GENERATED ALWAYS AS (coalesce(date, 'undated')) STORED,
     CHECK (status = 'draft' OR (store <> '' AND date IS NOT NULL AND coalesce(totalMinor, 0) > 0))
   ) STRICT`,
-  `CREATE INDEX receiptsByDate ON receipts (sortDate, createdAt, id)`,
+  // These two hold every column of a filter and a sum, so that neither has to read the table.
+  `CREATE INDEX receiptsByDate ON receipts
+    (sortDate, createdAt, id, status, currency, totalMinor, taxMinor, categoryId, searchText)`,
+  `CREATE INDEX receiptsByCurrency ON receipts
+    (currency, status, totalMinor, taxMinor, searchText, categoryId)`,
   `CREATE INDEX receiptsByUpdatedAt ON receipts (updatedAt)`,
   `CREATE INDEX receiptsByCategory ON receipts (categoryId)`,
   `CREATE INDEX receiptsByTotal ON receipts (totalMinor, date, currency)`,

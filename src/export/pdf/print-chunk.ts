@@ -7,8 +7,14 @@ import { renderDocument, renderPage } from './document-html';
 import { PAPER_SIZES, type ReportPage } from './page-layout';
 import { createPlaceholderUri, readPlaceholderIndex } from './placeholders';
 
-const PLACEHOLDER_CHUNK_PAGE_COUNT = 125;
-const EMBEDDED_CHUNK_PAGE_COUNT = 10;
+interface ChunkLimits {
+  maxPageCount: number;
+  /** The engine's memory follows the amount of markup, and a table page has ten times a receipt's. */
+  maxHtmlLength: number;
+}
+
+const PLACEHOLDER_CHUNK_LIMITS: ChunkLimits = { maxPageCount: 125, maxHtmlLength: 200_000 };
+const EMBEDDED_CHUNK_LIMITS: ChunkLimits = { maxPageCount: 10, maxHtmlLength: 5_000_000 };
 
 export type PrintPorts = Pick<Ports, 'files' | 'printer' | 'skia'>;
 
@@ -47,16 +53,19 @@ export function createChunkPrinter(
 
   async function printPages(
     startIndex: number,
-    maxPageCount: number,
+    { maxPageCount, maxHtmlLength }: ChunkLimits,
     getImageUri: (image: ExportImage, offset: number) => Promise<string>,
   ) {
     const pagesHtml: string[] = [];
+    let htmlLength = 0;
     for (const [offset, page] of reportPages
       .slice(startIndex, startIndex + maxPageCount)
       .entries()) {
       await yieldThread();
       const contentHtml = page.renderHtml(page.image && (await getImageUri(page.image, offset)));
       pagesHtml.push(renderPage(contentHtml, startIndex + offset + 1, reportPages.length));
+      htmlLength += contentHtml.length;
+      if (htmlLength >= maxHtmlLength) break;
     }
     const html = renderDocument(pagesHtml, paperSize);
     const pdf = await printer.printToPdf(html, PAPER_SIZES[paperSize]);
@@ -72,7 +81,7 @@ export function createChunkPrinter(
   async function printWithPlaceholders(startIndex: number): Promise<PrintedChunk | null> {
     const chunk = await printPages(
       startIndex,
-      PLACEHOLDER_CHUNK_PAGE_COUNT,
+      PLACEHOLDER_CHUNK_LIMITS,
       async (_, offset) => (placeholderUris[offset] ??= createPlaceholderUri(skia, offset)),
     );
     const placeholderImages = chunk.pages.map(
@@ -88,7 +97,7 @@ export function createChunkPrinter(
   async function printWithEmbeddedImages(startIndex: number): Promise<PrintedChunk> {
     const chunk = await printPages(
       startIndex,
-      EMBEDDED_CHUNK_PAGE_COUNT,
+      EMBEDDED_CHUNK_LIMITS,
       async ({ filePath }) =>
         `data:image/jpeg;base64,${encodeBase64(await files.readBytes(filePath))}`,
     );

@@ -8,7 +8,7 @@ import { createTestPorts } from '../stand-ins/test-ports';
 import { FaultInjector, FAULTS } from './fault-injector';
 import { createLibrary, SCENARIOS } from './scenarios';
 
-// Edge detection writes nothing, and would take half of the sweep's time.
+// Edge detection writes nothing, and is slow to repeat for every fault point.
 jest.mock('../../src/scan/crop/detect-corners', () => ({ detectReceiptCorners: () => null }));
 
 const pointCountsByFault = Object.fromEntries(Object.values(FAULTS).map((fault) => [fault, 0]));
@@ -103,7 +103,7 @@ describe.each(SCENARIOS)('$name', (scenario) => {
     const outcome = await runScenario(scenario, FAULTS.crash, Infinity);
     expect(outcome.error).toBeUndefined();
     finalState = outcome.state;
-    if (!scenario.isReadOnly) expect(finalState).not.toEqual(installation.state);
+    expect(finalState).not.toEqual(installation.state);
   });
 
   test.each(Object.values(FAULTS))('survives %s at every write', async (fault) => {

@@ -98,7 +98,6 @@ export const manifestSchema = manifestHeaderSchema.extend({
 });
 
 export type BackupFile = z.infer<typeof fileSchema>;
-export type BackupPage = z.infer<typeof pageSchema>;
 export type BackupRecord = z.infer<typeof recordSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
 

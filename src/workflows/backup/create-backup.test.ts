@@ -1,3 +1,4 @@
+import { FaultInjector, FAULTS } from '../../../test/crash/fault-injector';
 import { createBackupBytes } from '../../../test/fixtures/backups';
 import { hashBytes, listStrayFiles } from '../../../test/fixtures/library-snapshot';
 import {
@@ -118,6 +119,16 @@ test('a cancelled backup leaves no file', async () => {
   const options = { signal: controller.signal, onProgress: () => controller.abort() };
 
   await expect(createBackup(services, options)).rejects.toThrow('aborted');
+
+  expect(await listStrayFiles(services)).toEqual([]);
+});
+
+test('a disk that fills up during a backup is reported, and no file is left', async () => {
+  await seedReceipts(services, [{ pageCount: 2 }]);
+  const injector = new FaultInjector(services);
+  injector.arm(FAULTS.fullDisk, 2);
+
+  await expect(createBackup(injector.ports)).rejects.toThrow('Not enough storage');
 
   expect(await listStrayFiles(services)).toEqual([]);
 });

@@ -132,7 +132,3 @@ export async function listLikelyDuplicateIds(db: Db, filter: ReceiptFilter): Pro
   ]);
   return [...ids];
 }
-
-export async function countLikelyDuplicates(db: Db, filter: ReceiptFilter): Promise<number> {
-  return (await listLikelyDuplicateIds(db, filter)).length;
-}

@@ -1,6 +1,6 @@
 import type { Candidate, Segment } from './candidates';
-import type { Evidence } from './evidence';
-import { sumPlane, type Plane } from './grid';
+import type { Plane } from './grid';
+import type { Interior } from './interior';
 import type { Measure } from './line-profiles';
 
 const SIDE_MEASURES: Measure[] = [
@@ -9,8 +9,8 @@ const SIDE_MEASURES: Measure[] = [
   'hueStep',
   'innerPaper',
   'outerPaper',
-  'innerInk',
-  'outerInk',
+  'innerText',
+  'outerText',
   'crossedInk',
 ];
 const OVERRUN_SAMPLES = 5;
@@ -73,28 +73,22 @@ function describeSides(sides: Segment[]): number[] {
   ];
 }
 
+function describeInterior(interior: Interior): number[] {
+  return [
+    Math.log(interior.areaShare + 0.001),
+    interior.paperDensity,
+    interior.iou,
+    interior.lostShare,
+    // The root magnifies the loss of a single line.
+    Math.sqrt(interior.lostPrintShare),
+    Math.sqrt(interior.lostTextShare),
+  ];
+}
+
 /** The ranking network's inputs: one plane for each feature, with one value for each candidate. */
-export function extractCandidateFeatures(candidates: Candidate[], evidence: Evidence): Plane[] {
-  const totalPaper = sumPlane(evidence.paper) + 1;
-  const totalPrint = sumPlane(evidence.print) + 0.01;
-  const describeInterior = (sides: Segment[]) => {
-    const sumInterior = (measure: Measure) =>
-      Math.max(
-        0,
-        sides.reduce((sum, side) => sum + sumAlong(side, measure), 0),
-      );
-    const area = sumInterior('enclosedArea') + 1;
-    const paper = sumInterior('enclosedPaper');
-    return [
-      Math.log(area / evidence.paper.length),
-      paper / area,
-      paper / totalPaper,
-      paper / (area + totalPaper - paper),
-      sumInterior('enclosedPrint') / totalPrint,
-    ];
-  };
-  const rows = candidates.map(({ sides }) =>
-    describeInterior(sides).concat(describeShape(sides), describeSides(sides)),
+export function extractCandidateFeatures(candidates: Candidate[]): Plane[] {
+  const rows = candidates.map(({ sides, interior }) =>
+    describeInterior(interior).concat(describeShape(sides), describeSides(sides)),
   );
   return rows[0]!.map((_, featureIndex) => new Float32Array(rows.map((row) => row[featureIndex]!)));
 }

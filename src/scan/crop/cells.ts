@@ -19,7 +19,9 @@ export const LOG_LEVELS = Float32Array.from({ length: 256 }, (_, level) =>
   Math.log((level + 32) / (255 + 32)),
 );
 /** A change of hue is better evidence of another material than a change of lightness. */
-export const CHROMA_GAIN = 2.5;
+const CHROMA_GAIN = 2.5;
+/** In cells. Taking each cell's lightest pixel moves the paper's edge outwards by this much. */
+export const POOLING_BIAS = 1 / CELL_SIDE;
 const MIN_INK_CONTRAST = 0.05;
 const HALF_INK_CONTRAST = 0.12;
 

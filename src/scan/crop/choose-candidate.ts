@@ -2,10 +2,12 @@ import { extractCandidateFeatures } from './candidate-features';
 import type { Candidate } from './candidates';
 import type { Evidence } from './evidence';
 import { computeSoftmax, evaluateNetwork, type Network } from './network';
-import { clipPolygon, getFrameCorners, measureOverlap, type Polygon } from './polygon';
+import { clipPolygon, getImageCorners, measureOverlap, type Polygon } from './polygon';
 
+/** Whatever its rank, no crop may leave out more. The whole photo always qualifies. */
+const MAX_LOST_TEXT_SHARE = 0.03;
 const SHORTLIST_LENGTH = 8;
-const LOST_PAPER_PENALTY = 2;
+const LOST_PAPER_PENALTY = 1.5;
 
 /**
  * Returns the candidate with the best expected result if any of the likeliest is the true outline.
@@ -17,11 +19,12 @@ export function chooseCandidate(
   ranking: Network,
 ): Candidate {
   const probabilities = computeSoftmax(
-    evaluateNetwork(ranking, extractCandidateFeatures(candidates, evidence)),
+    evaluateNetwork(ranking, extractCandidateFeatures(candidates)),
   );
-  const frame = getFrameCorners(evidence.cells);
+  const frame = getImageCorners(evidence.cells);
   const shortlist = candidates
     .map((candidate, index) => ({ candidate, probability: probabilities[index]! }))
+    .filter(({ candidate }) => candidate.interior.lostTextShare <= MAX_LOST_TEXT_SHARE)
     .sort((a, b) => b.probability - a.probability)
     .slice(0, SHORTLIST_LENGTH)
     .map((entry) => ({ ...entry, outline: clipPolygon(entry.candidate.corners, frame) }));

@@ -9,5 +9,5 @@ import { samplePixels } from './sample-pixels';
  * margin. Null means: keep the whole image.
  */
 export function detectReceiptCorners(skia: SkiaApi, photo: SkImage): Quad | null {
-  return findCorners(samplePixels(skia, photo));
+  return findCorners((region) => samplePixels(skia, photo, region));
 }

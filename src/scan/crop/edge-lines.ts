@@ -3,7 +3,7 @@ import type { EdgePoint } from './edge-points';
 import { fitLine } from './fit-line';
 import type { Line } from './polygon';
 
-const MAX_LINE_COUNT = 18;
+const MAX_LINE_COUNT = 20;
 const ANGLE_COUNT = 60;
 /** A point votes for this many angles on each side of its own. */
 const ANGLE_SPREAD = 4;

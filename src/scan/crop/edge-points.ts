@@ -12,11 +12,16 @@ const HALF_WEIGHT_MAGNITUDE = 0.08;
 const MIN_WEIGHT = 0.04;
 const MAX_POINT_COUNT = 900;
 
+/** About 1 where half of the surroundings is paper; less within the paper, and among text. */
+function computeRelevance(paperShare: number, text: number): number {
+  return (2 * Math.sqrt(paperShare) * (1.25 - paperShare)) / (1 + 2 * text);
+}
+
 /** Returns the cells on a ridge of the gradient, weighted up near the paper map's boundary. */
-export function findEdgePoints({ gradients, blocks, paper }: Evidence): EdgePoint[] {
+export function findEdgePoints({ gradients, blocks, paper, text }: Evidence): EdgePoint[] {
   const { width, height, magnitudes, xComponents, yComponents } = gradients;
-  const relevances = blurPlane(paper, blocks, 1).map(
-    (share) => 2.4 * Math.sqrt(share) * (1.1 - share),
+  const relevances = blurPlane(paper, blocks, 1).map((share, index) =>
+    computeRelevance(share, text[index]!),
   );
   const points: EdgePoint[] = [];
   for (let y = 1; y < height - 1; y++) {

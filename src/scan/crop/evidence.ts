@@ -1,40 +1,37 @@
-import { measureCells, type Cells } from './cells';
-import { computeGradients, type Gradients } from './gradients';
 import type { Pixels, Plane } from './grid';
-import { computeSigmoid, evaluateNetwork, type Network } from './network';
-import {
-  extractAppearanceFeatures,
-  extractContextFeatures,
-  measureBlocks,
-  type Blocks,
-} from './paper-features';
+import { measurePhoto, type Measurements } from './measure-photo';
+import { predictProbabilities, type Network } from './network';
+import { extractAppearanceFeatures, extractContextFeatures } from './paper-features';
+import { extractTextFeatures } from './text-features';
 
-export interface PaperNetworks {
+export interface MapNetworks {
+  text: Network;
   appearance: Network;
   context: Network;
 }
 
-/** All that is measured on the photo before any outline is proposed. */
-export interface Evidence {
-  cells: Cells;
-  gradients: Gradients;
-  blocks: Blocks;
+/** All that is known about the photo before any outline is proposed. */
+export interface Evidence extends Measurements {
+  /** The text map: for each block, the probability that its texture is that of print. */
+  text: Plane;
   /** The paper map: for each block, the probability that it is part of the receipt. */
   paper: Plane;
-  /** For each block, its ink weighted by `paper`. */
+  /** The product of the two maps. */
   print: Plane;
 }
 
-export function collectEvidence(pixels: Pixels, networks: PaperNetworks): Evidence {
-  const cells = measureCells(pixels);
-  const gradients = computeGradients(cells);
-  const blocks = measureBlocks(cells, gradients);
-  const appearanceFeatures = extractAppearanceFeatures(blocks);
-  const firstEstimate = evaluateNetwork(networks.appearance, appearanceFeatures).map(
-    computeSigmoid,
+export function collectEvidence(pixels: Pixels, networks: MapNetworks): Evidence {
+  const measurements = measurePhoto(pixels);
+  const { blocks } = measurements;
+  const text = predictProbabilities(networks.text, extractTextFeatures(blocks));
+  const roughPaper = predictProbabilities(
+    networks.appearance,
+    extractAppearanceFeatures(blocks, text),
   );
-  const contextFeatures = extractContextFeatures(blocks, firstEstimate);
-  const paper = evaluateNetwork(networks.context, contextFeatures).map(computeSigmoid);
-  const print = paper.map((probability, index) => probability * blocks.ink[index]!);
-  return { cells, gradients, blocks, paper, print };
+  const paper = predictProbabilities(
+    networks.context,
+    extractContextFeatures(blocks, text, roughPaper),
+  );
+  const print = paper.map((probability, index) => probability * text[index]!);
+  return { ...measurements, text, paper, print };
 }

@@ -2,15 +2,16 @@ import { mapQuad, type Quad, type Size } from '../../model/geometry';
 import {
   clipPolygon,
   computeArea,
-  getFrameCorners,
+  getImageCorners,
   getSides,
   intersectSides,
   isConvexClockwise,
+  measureOverlap,
   type Line,
 } from './polygon';
 
-/** How many times worse it is to lose an area of the quad than to add one. */
-const LOST_AREA_PENALTY = 20;
+/** Clamping may cut off a sliver this small, which the crop's margin restores. */
+const MAX_LOST_SHARE = 0.01;
 const SIDE_SUBSET_COUNT = 2 ** 4;
 
 function findFacingBorder(side: Line, borders: Line[]): Line {
@@ -23,12 +24,10 @@ function findFacingBorder(side: Line, borders: Line[]): Line {
  * corner that lies far outside would cut a wedge off the paper, so a side may move to the border.
  */
 export function fitInPhoto(corners: Quad, size: Size): Quad {
-  const frame = getFrameCorners(size);
+  const frame = getImageCorners(size);
   const borders = getSides(frame);
   const sides = getSides(corners);
   const visiblePart = clipPolygon(corners, frame);
-  const computeCost = (quad: Quad) =>
-    computeArea(quad) - LOST_AREA_PENALTY * computeArea(clipPolygon(visiblePart, quad));
 
   const options = Array.from({ length: SIDE_SUBSET_COUNT }, (_, subsetMask) => {
     const movedSides = sides.map((side, index) =>
@@ -40,6 +39,9 @@ export function fitInPhoto(corners: Quad, size: Size): Quad {
     }));
   });
   return options
-    .filter(isConvexClockwise)
-    .reduce((best, quad) => (computeCost(quad) < computeCost(best) ? quad : best), frame);
+    .filter(
+      (quad) =>
+        isConvexClockwise(quad) && measureOverlap(visiblePart, quad).lostShare <= MAX_LOST_SHARE,
+    )
+    .reduce((best, quad) => (computeArea(quad) < computeArea(best) ? quad : best), frame);
 }

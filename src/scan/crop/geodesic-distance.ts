@@ -2,7 +2,7 @@ import type { Size } from '../../model/geometry';
 import type { ColorPlanes } from './cells';
 import type { Plane } from './grid';
 
-/** The colour change from each position to its left and upper neighbours. */
+/** The colour change and the thin lines crossed from each position to its left and upper neighbours. */
 export interface StepCosts extends Size {
   left: Plane;
   up: Plane;
@@ -10,8 +10,9 @@ export interface StepCosts extends Size {
 
 /** Gradual shading costs nothing. */
 const FREE_COLOR_CHANGE = 0.03;
+const RULING_COST = 0.3;
 
-export function computeStepCosts(colors: ColorPlanes): StepCosts {
+export function computeStepCosts(colors: ColorPlanes, ruling: Plane): StepCosts {
   const { width, height, lightness, redness, yellowness } = colors;
   const computeCost = (from: number, to: number) => {
     const change = Math.hypot(
@@ -19,7 +20,8 @@ export function computeStepCosts(colors: ColorPlanes): StepCosts {
       redness[from]! - redness[to]!,
       yellowness[from]! - yellowness[to]!,
     );
-    return change > FREE_COLOR_CHANGE ? change - FREE_COLOR_CHANGE : 0;
+    const lineCost = RULING_COST * (ruling[from]! + ruling[to]!);
+    return Math.max(0, change + lineCost - FREE_COLOR_CHANGE);
   };
   return {
     width,

@@ -1,9 +1,13 @@
-import type { Size } from '../../model/geometry';
+import type { Frame, Size } from '../../model/geometry';
 
 /** Pixels on each side of a cell. Edges and print are measured in cells. */
 export const CELL_SIDE = 3;
 /** Cells on each side of a block. The paper map has one value for each block. */
 export const BLOCK_SIDE = 3;
+export const PIXELS_PER_BLOCK = CELL_SIDE * BLOCK_SIDE;
+
+/** A whole image, in fractions of itself. */
+export const WHOLE_REGION: Frame = { left: 0, top: 0, width: 1, height: 1 };
 
 export interface Pixels extends Size {
   rgba: Uint8Array;
@@ -43,6 +47,29 @@ export function averageBlocks(plane: Plane, { width, height }: Size): Plane {
     }
   }
   return means;
+}
+
+/** Reduces a plane of cells to the minimum and the maximum of each 3×3 block. */
+export function findBlockExtremes(plane: Plane, { width, height }: Size) {
+  const minima = new Float32Array(plane.length / BLOCK_SIDE ** 2);
+  const maxima = new Float32Array(minima.length);
+  let blockIndex = 0;
+  for (let y = 0; y < height; y += BLOCK_SIDE) {
+    for (let x = 0; x < width; x += BLOCK_SIDE) {
+      let minimum = Infinity;
+      let maximum = -Infinity;
+      for (let row = 0, start = y * width + x; row < BLOCK_SIDE; row++, start += width) {
+        for (let index = start; index < start + BLOCK_SIDE; index++) {
+          const value = plane[index]!;
+          if (value < minimum) minimum = value;
+          if (value > maximum) maximum = value;
+        }
+      }
+      minima[blockIndex] = minimum;
+      maxima[blockIndex++] = maximum;
+    }
+  }
+  return { minima, maxima };
 }
 
 function blurRowsAndTranspose(plane: Plane, width: number, height: number, radius: number): Plane {

@@ -1,7 +1,8 @@
 import type { Point } from '../../model/geometry';
 import type { Evidence } from './evidence';
 import { BLOCK_SIDE, type Plane } from './grid';
-import { getFrameCorners, getSides, type Line } from './polygon';
+import { createRowIntegral } from './interior';
+import { getImageCorners, getSides, type Line } from './polygon';
 
 const MEASURES = [
   'visibleLength',
@@ -10,8 +11,8 @@ const MEASURES = [
   'hueStep',
   'innerPaper',
   'outerPaper',
-  'innerInk',
-  'outerInk',
+  'innerText',
+  'outerText',
   'crossedInk',
   // By Green's theorem, the sum of these over a polygon's sides is a sum over its interior.
   'enclosedArea',
@@ -38,22 +39,12 @@ const COLOR_DISTANCE = 1.5;
 const REGION_DISTANCE = 3.5;
 const HALF_EDGE_MAGNITUDE = 0.04;
 
-/** Each row of the result has `width + 1` entries and starts with 0. */
-function computeRowPrefixSums(plane: Plane, width: number): Plane {
-  const sums = new Float32Array((plane.length / width) * (width + 1) + 1);
-  plane.forEach((value, index) => {
-    const sumIndex = index + Math.floor(index / width);
-    sums[sumIndex + 1] = sums[sumIndex]! + value;
-  });
-  return sums;
-}
-
-function createProfiler({ cells, gradients, blocks, paper, print }: Evidence) {
+function createProfiler({ cells, gradients, blocks, text, paper, print }: Evidence) {
   const { width, height, lightness, redness, yellowness } = cells;
   const { xComponents, yComponents, magnitudes } = gradients;
-  const paperRowSums = computeRowPrefixSums(paper, blocks.width);
-  const printRowSums = computeRowPrefixSums(print, blocks.width);
-  const sampleCount = Math.ceil((1.2 * Math.hypot(width, height)) / SAMPLE_SPACING);
+  const integratePaper = createRowIntegral(paper, blocks);
+  const integratePrint = createRowIntegral(print, blocks);
+  const sampleCount = Math.ceil((1.4 * Math.hypot(width, height)) / SAMPLE_SPACING);
 
   /** The index of the nearest square of `side` cells that is in the photo. */
   const getIndex = (x: number, y: number, side: number) => {
@@ -76,16 +67,10 @@ function createProfiler({ cells, gradients, blocks, paper, print }: Evidence) {
 
       const blockX = (x < 0 ? 0 : x < width ? x : width) / BLOCK_SIDE;
       const rowHeight = (-normalX * SAMPLE_SPACING) / BLOCK_SIDE;
-      const sumIndex =
-        Math.min(blocks.height - 1, (y / BLOCK_SIDE) | 0) * (blocks.width + 1) + (blockX | 0);
-      const fraction = blockX % 1;
+      const row = Math.min(blocks.height - 1, Math.floor(y / BLOCK_SIDE));
       sums.enclosedArea[index] = rowHeight * blockX;
-      sums.enclosedPaper[index] =
-        rowHeight *
-        (paperRowSums[sumIndex]! * (1 - fraction) + paperRowSums[sumIndex + 1]! * fraction);
-      sums.enclosedPrint[index] =
-        rowHeight *
-        (printRowSums[sumIndex]! * (1 - fraction) + printRowSums[sumIndex + 1]! * fraction);
+      sums.enclosedPaper[index] = rowHeight * integratePaper(row, blockX);
+      sums.enclosedPrint[index] = rowHeight * integratePrint(row, blockX);
       if (x < 0 || x > width) continue;
 
       const innerBlock = getIndex(
@@ -101,8 +86,8 @@ function createProfiler({ cells, gradients, blocks, paper, print }: Evidence) {
       sums.visibleLength[index] = 1;
       sums.innerPaper[index] = paper[innerBlock]!;
       sums.outerPaper[index] = paper[outerBlock]!;
-      sums.innerInk[index] = blocks.ink[innerBlock]!;
-      sums.outerInk[index] = blocks.ink[outerBlock]!;
+      sums.innerText[index] = text[innerBlock]!;
+      sums.outerText[index] = text[outerBlock]!;
       if (isBorder) continue;
 
       const cell = getIndex(x, y, 1);
@@ -141,8 +126,8 @@ function reverseProfile(profile: LineProfile): LineProfile {
       lightnessStep: sums.lightnessStep.map((sum) => -sum),
       innerPaper: sums.outerPaper,
       outerPaper: sums.innerPaper,
-      innerInk: sums.outerInk,
-      outerInk: sums.innerInk,
+      innerText: sums.outerText,
+      outerText: sums.innerText,
     },
   };
 }
@@ -150,7 +135,7 @@ function reverseProfile(profile: LineProfile): LineProfile {
 /** Returns the photo's four borders, clockwise from the top, then each line in both directions. */
 export function profileLines(lines: Line[], evidence: Evidence): LineProfile[] {
   const profileLine = createProfiler(evidence);
-  const borders = getSides(getFrameCorners(evidence.cells)).map((line) => profileLine(line, true));
+  const borders = getSides(getImageCorners(evidence.cells)).map((line) => profileLine(line, true));
   const edges = lines.map((line) => profileLine(line, false));
   return [...borders, ...edges, ...edges.map(reverseProfile)];
 }

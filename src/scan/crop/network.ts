@@ -50,6 +50,10 @@ export function computeSigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
 }
 
+export function predictProbabilities(network: Network, features: Plane[]): Plane {
+  return evaluateNetwork(network, features).map(computeSigmoid);
+}
+
 export function computeSoftmax(logits: Plane): Plane {
   const maxLogit = Math.max(...logits);
   const exponentials = logits.map((logit) => Math.exp(logit - maxLogit));

@@ -1,37 +1,10 @@
-import type { Cells } from './cells';
-import { computeGeodesicDistances, computeStepCosts, type StepCosts } from './geodesic-distance';
-import type { Gradients } from './gradients';
-import { averageBlocks, BLOCK_SIDE, blurPlane, computeWeightedMean, type Plane } from './grid';
+import { computeGeodesicDistances } from './geodesic-distance';
+import { blurPlane, computeWeightedMean, type Plane } from './grid';
+import type { Blocks } from './measure-photo';
 
-/** The cells' planes at the paper map's resolution. */
-export interface Blocks extends Cells {
-  /** 0 to 1: how much the surface varies once its print is removed. Paper is smooth. */
-  roughness: Plane;
-  stepCosts: StepCosts;
-}
-
-const HALF_ROUGHNESS_GRADIENT = 0.06;
 const NEAR_RADIUS = 2;
 const FAR_RADIUS = 6;
 const MAX_DISTANCE = 1.5;
-
-export function measureBlocks(cells: Cells, gradients: Gradients): Blocks {
-  const colors = {
-    width: cells.width / BLOCK_SIDE,
-    height: cells.height / BLOCK_SIDE,
-    lightness: averageBlocks(cells.lightness, cells),
-    redness: averageBlocks(cells.redness, cells),
-    yellowness: averageBlocks(cells.yellowness, cells),
-  };
-  return {
-    ...colors,
-    ink: averageBlocks(cells.ink, cells),
-    roughness: averageBlocks(gradients.magnitudes, cells).map(
-      (magnitude) => magnitude / (magnitude + HALF_ROUGHNESS_GRADIENT),
-    ),
-    stepCosts: computeStepCosts(colors),
-  };
-}
 
 function normalizeToMaximum(plane: Plane): Plane {
   const maximum = Math.max(Number.EPSILON, ...plane);
@@ -39,8 +12,8 @@ function normalizeToMaximum(plane: Plane): Plane {
 }
 
 /** 1 in the photo's centre and 0 in the blocks on its border. */
-function computeCentrality({ width, height, ink }: Blocks): Plane {
-  return ink.map((_, index) => {
+function computeCentrality({ width, height }: Blocks): Plane {
+  return new Float32Array(width * height).map((_, index) => {
     const x = (index % width) / (width - 1);
     const y = Math.floor(index / width) / (height - 1);
     return 4 * Math.sqrt(x * (1 - x) * y * (1 - y));
@@ -66,37 +39,55 @@ function compareWithSeeds(blocks: Blocks, seedWeights: Plane): Plane[] {
 }
 
 /** The first pass's inputs: what each block and its surroundings look like. */
-export function extractAppearanceFeatures(blocks: Blocks): Plane[] {
-  const { lightness, redness, yellowness, ink, roughness } = blocks;
+export function extractAppearanceFeatures(blocks: Blocks, text: Plane): Plane[] {
+  const { lightness, redness, yellowness, roughness } = blocks;
   const centrality = computeCentrality(blocks);
   const saturation = redness.map((value, index) => Math.hypot(value, yellowness[index]!));
-  // Print is ink on a smooth, pale and colourless surface.
-  const print = ink.map(
-    (value, index) =>
-      value * (1 - roughness[index]!) * Math.exp(lightness[index]! - saturation[index]!),
+  const nearText = normalizeToMaximum(blurPlane(text, blocks, NEAR_RADIUS));
+  const seedWeights = text.map(
+    (value, index) => value * Math.sqrt(nearText[index]! * centrality[index]!),
   );
-  const nearPrint = normalizeToMaximum(blurPlane(print, blocks, NEAR_RADIUS));
-  const seedWeights = print.map((value, index) => value * nearPrint[index]! * centrality[index]!);
   return [
     lightness,
     saturation,
-    ink,
+    text,
     roughness,
     centrality,
-    nearPrint,
-    blurPlane(nearPrint, blocks, FAR_RADIUS),
+    nearText.map(Math.sqrt),
+    blurPlane(nearText, blocks, FAR_RADIUS).map(Math.sqrt),
     blurPlane(roughness, blocks, NEAR_RADIUS),
     ...compareWithSeeds(blocks, normalizeToMaximum(seedWeights)),
   ];
 }
 
+/** High where `plane` is high on both sides of a block, along its row or its column. */
+function measureEnclosure({ width, height }: Blocks, plane: Plane): Plane {
+  const enclosure = new Float32Array(plane.length);
+  const leadingMaxima = new Float32Array(plane.length);
+  const scanLine = (start: number, stride: number, count: number) => {
+    const last = start + stride * (count - 1);
+    for (let index = start, maximum = 0; index <= last; index += stride) {
+      maximum = Math.max(maximum, plane[index]!);
+      leadingMaxima[index] = maximum;
+    }
+    for (let index = last, maximum = 0; index >= start; index -= stride) {
+      maximum = Math.max(maximum, plane[index]!);
+      enclosure[index]! += Math.min(maximum, leadingMaxima[index]!);
+    }
+  };
+  for (let y = 0; y < height; y++) scanLine(y * width, 1, width);
+  for (let x = 0; x < width; x++) scanLine(x, width, height);
+  return enclosure;
+}
+
 /** The second pass's inputs: how each block relates to the `paper` that the first pass found. */
-export function extractContextFeatures(blocks: Blocks, paper: Plane): Plane[] {
+export function extractContextFeatures(blocks: Blocks, text: Plane, paper: Plane): Plane[] {
   const nearPaper = blurPlane(paper, blocks, NEAR_RADIUS);
-  const print = paper.map((value, index) => value * blocks.ink[index]!);
+  const print = paper.map((value, index) => value * text[index]!);
   const seedWeights = print.map(
     (value, index) => Math.sqrt(value) * paper[index]! * nearPaper[index]!,
   );
+  const nearPrint = blurPlane(print, blocks, NEAR_RADIUS).map(Math.sqrt);
   const borderCosts = computeCentrality(blocks).map((centrality, index) =>
     centrality === 0 ? paper[index]! ** 2 : MAX_DISTANCE,
   );
@@ -105,9 +96,13 @@ export function extractContextFeatures(blocks: Blocks, paper: Plane): Plane[] {
     paper,
     nearPaper,
     blurPlane(paper, blocks, FAR_RADIUS),
-    blocks.ink,
+    text,
+    blocks.ruling,
     blocks.roughness,
-    blurPlane(print, blocks, NEAR_RADIUS).map(Math.sqrt),
+    blocks.lightness,
+    blocks.ink,
+    measureEnclosure(blocks, nearPrint),
+    nearPrint,
     computeGeodesicDistances(blocks.stepCosts, borderCosts).map(Math.sqrt),
     computeGeodesicDistances(blocks.stepCosts, backgroundCosts).map(Math.sqrt),
     ...compareWithSeeds(blocks, normalizeToMaximum(seedWeights)),

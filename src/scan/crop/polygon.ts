@@ -1,4 +1,10 @@
-import type { Point, Quad, Size } from '../../model/geometry';
+import {
+  getDistance,
+  getFrameCorners,
+  type Point,
+  type Quad,
+  type Size,
+} from '../../model/geometry';
 
 /**
  * The points where `normalX * x + normalY * y = offset`. The normal has unit length and points to
@@ -39,10 +45,9 @@ export function getSides(polygon: Polygon): Line[] {
 }
 
 export function getSideLengths(polygon: Polygon): number[] {
-  return polygon.map(({ x, y }, index) => {
-    const next = polygon[(index + 1) % polygon.length]!;
-    return Math.hypot(next.x - x, next.y - y);
-  });
+  return polygon.map((corner, index) =>
+    getDistance(corner, polygon[(index + 1) % polygon.length]!),
+  );
 }
 
 /** The inverse of `getSides`, for four lines. */
@@ -51,13 +56,8 @@ export function intersectSides(sides: readonly Line[]): Quad {
   return [getCorner(0), getCorner(1), getCorner(2), getCorner(3)];
 }
 
-export function getFrameCorners({ width, height }: Size): Quad {
-  return [
-    { x: 0, y: 0 },
-    { x: width, y: 0 },
-    { x: width, y: height },
-    { x: 0, y: height },
-  ];
+export function getImageCorners({ width, height }: Size): Quad {
+  return getFrameCorners({ left: 0, top: 0, width, height });
 }
 
 /** Positive for a clockwise polygon. */
@@ -105,6 +105,7 @@ export interface Overlap {
 /** `crop` must be convex. Both polygons are clockwise. */
 export function measureOverlap(paper: Polygon, crop: Polygon): Overlap {
   const paperArea = computeArea(paper);
+  if (paperArea <= 0 || computeArea(crop) <= 0) return { iou: 0, lostShare: 1 };
   const sharedArea = computeArea(clipPolygon(paper, crop));
   return {
     iou: sharedArea / (paperArea + computeArea(crop) - sharedArea),

@@ -1,27 +1,31 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { Size } from '../../model/geometry';
+import type { Frame, Size } from '../../model/geometry';
 import type { SkiaApi } from '../../ports/skia';
 import { drawImage } from '../image/skia-images';
-import { BLOCK_SIDE, CELL_SIDE, type Pixels } from './grid';
+import { PIXELS_PER_BLOCK, WHOLE_REGION, type Pixels } from './grid';
 
 /** A constant pixel count makes the detector's time independent of the photo's size and shape. */
 const SAMPLE_PIXEL_COUNT = 100_000;
-const PIXELS_PER_BLOCK = CELL_SIDE * BLOCK_SIDE;
+/** The receipt fills a zoomed region, so fewer pixels resolve it. */
+const ZOOMED_PIXEL_COUNT = 70_000;
 const MAX_ASPECT_RATIO = 16;
 
 /** Both sides are a whole number of blocks. */
-export function getSampleSize({ width, height }: Size): Size {
+export function getSampleSize({ width, height }: Size, pixelCount = SAMPLE_PIXEL_COUNT): Size {
   const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(1 / MAX_ASPECT_RATIO, width / height));
   const roundToBlocks = (side: number) => Math.round(side / PIXELS_PER_BLOCK) * PIXELS_PER_BLOCK;
   return {
-    width: roundToBlocks(Math.sqrt(SAMPLE_PIXEL_COUNT * aspectRatio)),
-    height: roundToBlocks(Math.sqrt(SAMPLE_PIXEL_COUNT / aspectRatio)),
+    width: roundToBlocks(Math.sqrt(pixelCount * aspectRatio)),
+    height: roundToBlocks(Math.sqrt(pixelCount / aspectRatio)),
   };
 }
 
-function resizeImage(skia: SkiaApi, image: SkImage, size: Size): SkImage {
+/** Scales `region`, in fractions of `image`, to `size`. */
+function resizeImage(skia: SkiaApi, image: SkImage, size: Size, region = WHOLE_REGION): SkImage {
   return drawImage(skia, size, (canvas) => {
-    canvas.scale(size.width / image.width(), size.height / image.height());
+    canvas.scale(size.width / region.width, size.height / region.height);
+    canvas.translate(-region.left, -region.top);
+    canvas.scale(1 / image.width(), 1 / image.height());
     canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.None);
   });
 }
@@ -41,10 +45,20 @@ export function readResizedPixels(skia: SkiaApi, image: SkImage, size: Size): Pi
   }
 }
 
-/** Returns a small copy of `photo`, supersampled 2×, which costs far less than mipmaps. */
-export function samplePixels(skia: SkiaApi, photo: SkImage): Pixels {
-  const size = getSampleSize({ width: photo.width(), height: photo.height() });
-  const supersampled = resizeImage(skia, photo, { width: 2 * size.width, height: 2 * size.height });
+/** Returns a small copy of `region` of `photo`. Supersampling 2× costs far less than mipmaps. */
+export function samplePixels(skia: SkiaApi, photo: SkImage, region: Frame): Pixels {
+  const regionSize = {
+    width: region.width * photo.width(),
+    height: region.height * photo.height(),
+  };
+  const isZoomed = region.width * region.height < 1;
+  const size = getSampleSize(regionSize, isZoomed ? ZOOMED_PIXEL_COUNT : SAMPLE_PIXEL_COUNT);
+  const supersampled = resizeImage(
+    skia,
+    photo,
+    { width: 2 * size.width, height: 2 * size.height },
+    region,
+  );
   try {
     return readResizedPixels(skia, supersampled, size);
   } finally {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { StorageFullError } from '../../src/model/errors';
 import { listReceipts } from '../../src/storage/receipt-list';
 import { createSeededServices } from '../fixtures/seeded-services';
 import { pressButton, renderApp } from './render-app';
@@ -69,4 +70,16 @@ test('a save renders only the row that changed, even when it moves past the othe
   const [savedItem] = await listReceipts(db, {}, null);
   const renderedPaths = getUri.mock.calls.flat().filter((path) => path.startsWith('thumbnails/'));
   expect(renderedPaths).toEqual([savedItem.thumbnailPath]);
+});
+
+test('a category comes back when its deletion fails', async () => {
+  const { database } = (await renderList()).ports;
+  await pressButton('Menu');
+  await pressButton('Categories');
+  await pressButton('Delete Travel');
+  jest.spyOn(database, 'execute').mockRejectedValueOnce(new StorageFullError());
+  await pressButton('Delete');
+
+  await screen.findByText('Not enough storage');
+  expect(await screen.findByRole('button', { name: 'Delete Travel' })).toBeVisible();
 });

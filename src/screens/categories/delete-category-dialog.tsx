@@ -1,9 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { UNCATEGORIZED_NAME, type Category } from '../../model/category';
 import { formatCount } from '../../model/format-count';
 import { deleteCategory } from '../../storage/categories';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { showToast } from '../../ui/toast';
-import { useInvalidateQueries } from '../shared/queries';
+import { getCategoriesQuery, useInvalidateQueries } from '../shared/queries';
 import { useServices } from '../shared/services';
 import { useAction } from '../shared/use-action';
 
@@ -19,12 +20,20 @@ export function DeleteCategoryDialog({
   onClose,
 }: DeleteCategoryDialogProps) {
   const { db } = useServices();
+  const queryClient = useQueryClient();
   const invalidateQueries = useInvalidateQueries();
   const deleteAction = useAction(async () => {
     onClose();
-    await deleteCategory(db, category.id);
-    showToast('Category deleted');
-    await invalidateQueries('categories', 'receipts');
+    // Moving thousands of receipts takes a moment, so the screens drop the category first.
+    queryClient.setQueryData(getCategoriesQuery(db).queryKey, (categories) =>
+      categories?.filter(({ id }) => id !== category.id),
+    );
+    try {
+      await deleteCategory(db, category.id);
+      showToast('Category deleted');
+    } finally {
+      await invalidateQueries('categories', 'receipts');
+    }
   }, "Couldn't delete the category");
 
   return (

@@ -62,7 +62,7 @@ export function RowTexts({ title, details, amount, isDraft, matchedLine }: RowTe
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   line: { flexDirection: 'row', gap: SPACING.sm },
   badge: {
     alignSelf: 'flex-start',

@@ -7,7 +7,6 @@ import {
   type ReportProgress,
 } from '../../model/progress';
 import { writeFile } from '../../export/write-file';
-import { StorageFullError } from '../../model/errors';
 import {
   createExportFilter,
   hasImages,
@@ -18,6 +17,7 @@ import {
 import { listDayVolumes } from '../../storage/export-rows';
 import { getSettings } from '../../storage/settings';
 import { discardFiles } from '../../storage/stored-files';
+import { assertFreeSpace } from '../free-space';
 import type { OutgoingFile } from '../outgoing-files';
 import type { Services } from '../services';
 import { loadExportContents } from './load-contents';
@@ -29,8 +29,6 @@ const MIME_TYPES: Record<ExportFormat, string> = {
   zip: 'application/zip',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
-
-const FREE_SPACE_MARGIN = 1.1;
 
 export interface BuiltExport extends OutgoingFile {
   byteCount: number;
@@ -46,13 +44,11 @@ interface FormatJob {
   signal?: AbortSignal;
 }
 
-async function assertFreeSpace({ db, files }: Services, request: ExportRequest): Promise<void> {
+async function estimateRequiredSpace({ db }: Services, request: ExportRequest): Promise<number> {
   const volumes = await listDayVolumes(db, createExportFilter(request));
   // A ZIP's entries are staged as copies first.
   const copyCount = request.format === 'zip' ? 2 : 1;
-  const requiredByteCount = estimateByteCount(request.format, volumes) * copyCount;
-  const freeByteCount = (await files.getFreeByteCount()) ?? Infinity;
-  if (freeByteCount < requiredByteCount * FREE_SPACE_MARGIN) throw new StorageFullError();
+  return copyCount * estimateByteCount(request.format, volumes);
 }
 
 /** Each format's code and libraries are loaded on first use. */
@@ -98,7 +94,9 @@ export async function buildExport(
   const reportProgress = createProgressReporter(options);
   const [loadedFraction, checkedFraction] = hasImages(format) ? [0.02, 0.05] : [0.3, 0.3];
 
-  await assertFreeSpace(services, request);
+  if (hasImages(format)) {
+    await assertFreeSpace(files, await estimateRequiredSpace(services, request));
+  }
   const reportLoadProgress = scaleProgress(reportProgress, 0, loadedFraction);
   const contents = await loadExportContents(db, request, reportLoadProgress);
   const { missingPaths, incompleteReceiptIds } = await findMissingFiles(

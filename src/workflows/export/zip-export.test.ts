@@ -98,9 +98,9 @@ test('fails when the archiver silently drops an entry', async () => {
 });
 
 test('refuses before copying when there is no room for both the copies and the archive', async () => {
-  const services = await startWithReceipts([{ id: 'only', pageCount: 1 }]);
-  const [image] = await listReceiptImages(services.db, 'only');
-  services.files.getFreeByteCount = async () => image.bytes * 1.9;
+  const services = await startWithReceipts([{ pageCount: 1 }]);
+  await services.db.updateTable('receiptImages').set({ bytes: 1e9 }).execute();
+  services.files.getFreeByteCount = async () => 1.9e9;
   const copyFromUri = jest.spyOn(services.files, 'copyFromUri');
 
   await expect(exportFile(services, 'zip')).rejects.toThrow('Not enough storage');

@@ -37,7 +37,7 @@ test('stores that differ only in case get distinct names', () => {
   ).toEqual(['2026-03-04_Metro_2.90_1.jpg', '2026-03-04_METRO-2_2.90_1.jpg']);
 });
 
-test('a draft without a total is named "unknown" in its place', () => {
+test('an absent total is written as "unknown"', () => {
   expect(listNames([{ totalMinor: null }])).toEqual(['2026-03-14_Oak Hardware_unknown_1.jpg']);
 });
 

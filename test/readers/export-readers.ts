@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 import { unzipSync } from 'fflate';
 import { parseCsv } from 'hucre/csv';
 import { readXlsx } from 'hucre/xlsx';
@@ -8,7 +7,7 @@ import { readXlsx } from 'hucre/xlsx';
 
 /** The pages of a PDF. pdf.js is an ES module that Jest can't load, so it runs in its own process. */
 export function readPdf(bytes) {
-  const scriptPath = path.join(__dirname, 'read-pdf-process.mjs');
+  const scriptPath = require.resolve('./read-pdf-process.mjs');
   const options = { input: bytes, maxBuffer: Infinity, stdio: 'pipe' };
   return JSON.parse(execFileSync(process.execPath, [scriptPath], options));
 }

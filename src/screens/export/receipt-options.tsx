@@ -5,7 +5,7 @@ import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { Chip, ChipGroup } from '../../ui/chips';
 import { Sheet } from '../../ui/sheet';
-import { useCategories } from '../shared/queries';
+import { CategoryChips } from '../shared/category-chips';
 
 interface ReceiptOptionsProps {
   selection: ExportSelection;
@@ -15,17 +15,9 @@ interface ReceiptOptionsProps {
 /** The choice of categories, and whether drafts are included. */
 export function ReceiptOptions({ selection, onChange }: ReceiptOptionsProps) {
   const { categoryIds = [], includeDrafts } = selection;
-  const categories = useCategories();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isEveryCategory = categoryIds.length === 0;
   const closeSheet = () => setIsSheetOpen(false);
-
-  function toggleCategory(toggledId: string) {
-    const nextIds = categoryIds.includes(toggledId)
-      ? categoryIds.filter((id) => id !== toggledId)
-      : [...categoryIds, toggledId];
-    onChange({ categoryIds: nextIds.length > 0 ? nextIds : undefined });
-  }
 
   return (
     <>
@@ -60,15 +52,10 @@ export function ReceiptOptions({ selection, onChange }: ReceiptOptionsProps) {
               isSelected={isEveryCategory}
               onPress={() => onChange({ categoryIds: undefined })}
             />
-            {categories.map(({ id, name }) => (
-              <Chip
-                key={id}
-                role="checkbox"
-                label={name}
-                isSelected={categoryIds.includes(id)}
-                onPress={() => toggleCategory(id)}
-              />
-            ))}
+            <CategoryChips
+              selectedIds={categoryIds}
+              onChange={(ids) => onChange({ categoryIds: ids.length > 0 ? ids : undefined })}
+            />
           </ChipGroup>
         </Sheet>
       )}

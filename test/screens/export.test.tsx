@@ -94,7 +94,8 @@ test('a full disk is named as the reason for a failure', async () => {
 });
 
 test('Cancel ends a slow build at once, so that another can start', async () => {
-  const printer = { printToPdf: () => new Promise(() => {}) };
+  let rejectPrint;
+  const printer = { printToPdf: () => new Promise((_, reject) => (rejectPrint = reject)) };
   const { sharedFiles } = await openScreen('Export', [{}], { printer });
   await chooseOption('PDF');
   await pressButton('Export');
@@ -105,6 +106,8 @@ test('Cancel ends a slow build at once, so that another can start', async () => 
   await exportAndWait();
 
   expect(sharedFiles.map(({ mimeType }) => mimeType)).toEqual(['text/csv']);
+  // The cancelled build closes its file only once the print call has settled.
+  rejectPrint?.(new Error('The print call timed out'));
 });
 
 test('"Save to folder" saves the file without the share sheet', async () => {

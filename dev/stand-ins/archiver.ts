@@ -32,7 +32,8 @@ export function createArchiver(files: Files, openBlob: (path: string) => Promise
   }
 
   async function openReader(archivePath: string) {
-    return new ZipReader(new BlobReader(await openBlob(archivePath)));
+    // The default rejects ZIPs whose local and central flags differ, as those of fflate do.
+    return new ZipReader(new BlobReader(await openBlob(archivePath)), { strictness: 'tolerant' });
   }
 
   return {

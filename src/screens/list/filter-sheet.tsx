@@ -6,7 +6,8 @@ import { Button } from '../../ui/button';
 import { Chip, ChipGroup } from '../../ui/chips';
 import { Sheet } from '../../ui/sheet';
 import { useIsLargeText } from '../../ui/theme';
-import { useCategories, useTotals } from '../shared/queries';
+import { CategoryChips } from '../shared/category-chips';
+import { useTotals } from '../shared/queries';
 import { PeriodPicker } from './period-picker';
 
 const STATUS_CHOICES = [undefined, 'draft', 'reviewed'] as const;
@@ -18,7 +19,6 @@ interface FilterSheetProps {
 }
 
 export function FilterSheet({ initialFilter, onApply, onClose }: FilterSheetProps) {
-  const categories = useCategories();
   const isLargeText = useIsLargeText();
   const { searchText } = initialFilter;
   const [range, setRange] = useState<ReceiptFilter['range'] | null>(initialFilter.range);
@@ -41,14 +41,6 @@ export function FilterSheet({ initialFilter, onApply, onClose }: FilterSheetProp
   function applyFilter(nextFilter: ReceiptFilter) {
     onApply(nextFilter);
     onClose();
-  }
-
-  function toggleCategory(toggledId: string) {
-    setCategoryIds(
-      categoryIds.includes(toggledId)
-        ? categoryIds.filter((id) => id !== toggledId)
-        : [...categoryIds, toggledId],
-    );
   }
 
   return (
@@ -79,15 +71,7 @@ export function FilterSheet({ initialFilter, onApply, onClose }: FilterSheetProp
         ))}
       </ChipGroup>
       <ChipGroup label="Category" role="group">
-        {categories.map(({ id, name }) => (
-          <Chip
-            key={id}
-            role="checkbox"
-            label={name}
-            isSelected={categoryIds.includes(id)}
-            onPress={() => toggleCategory(id)}
-          />
-        ))}
+        <CategoryChips selectedIds={categoryIds} onChange={setCategoryIds} />
       </ChipGroup>
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import type { Reading } from '../../model/reading';
 import type { PageText } from '../../model/recognized-text';
 import { chooseDate } from './fields/date';
+import { isOrderForeign } from './fields/date-order';
 import { readPaymentMethod } from './fields/payment-method';
 import { isRefundSlip } from './fields/refund';
 import { chooseStore } from './fields/store';
@@ -27,7 +28,7 @@ export function parseReceipt(pages: PageText[], context: ParseContext): ParsedRe
   const isRefund = isRefundSlip(rows, ledger, total?.value);
   const reading: Reading = {
     store: chooseStore(stores),
-    date: chooseDate(dates),
+    date: chooseDate(dates, isOrderForeign(amountCurrency, context)),
     total: isRefund ? null : total,
     tax: isRefund ? null : chooseTax(amountPairs, total?.value),
     currency,

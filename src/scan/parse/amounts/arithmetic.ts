@@ -29,17 +29,18 @@ function isRoundingOf(rounded: number, unrounded: number, ledger: Ledger): boole
   const difference = Math.abs(rounded - unrounded);
   if (difference === 0 || rounded % ROUNDING_STEP !== 0) return false;
   if (unrounded % ROUNDING_STEP !== 0 && difference < ROUNDING_STEP) return true;
-  return rounded % 100 === 0 && isPrintedAs(ledger, difference, 'rounding');
+  const isRounder = [10, 100].some(
+    (step) => rounded % step === 0 && unrounded % step !== 0 && difference < step,
+  );
+  return isRounder && isPrintedAs(ledger, difference, 'rounding');
 }
 
 export function isAfterRounding(total: number, ledger: Ledger): boolean {
   return getPositiveValues(ledger, ...SUM_ROLES).some((sum) => isRoundingOf(total, sum, ledger));
 }
 
-export function isBeforeRounding(value: number, ledger: Ledger): boolean {
-  const roles = ledger.amountsByRole.has('rounding')
-    ? [...SETTLED_ROLES, 'rounding' as const]
-    : TOTAL_ROLES;
+/** Whether an amount with one of `roles` is `value` after cash rounding. */
+export function isRoundedTo(value: number, ledger: Ledger, roles: Role[]): boolean {
   return getPositiveValues(ledger, ...roles).some((total) => isRoundingOf(total, value, ledger));
 }
 

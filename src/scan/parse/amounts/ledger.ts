@@ -1,6 +1,8 @@
+import { hasConcept } from '../tokens/keywords';
 import type { TokenRow } from '../tokens/tokenize-rows';
 import type { LabelledAmount } from './label-amounts';
-import { TOTAL_ROLES, type Role } from './roles';
+import { relabelBySize } from './relabel-by-size';
+import type { Role } from './roles';
 import { readRowAmounts } from './row-amounts';
 import { MAX_TAX_RATE } from './tax-rates';
 import { isTipSuggestion } from './tip-suggestions';
@@ -14,6 +16,7 @@ export interface Ledger {
   rates: number[];
   /** False when the receipt writes its amounts without decimals. */
   usesDecimals: boolean;
+  mentionsRounding: boolean;
 }
 
 /** Bounds the arithmetic on a very long document. The last amounts are kept, since sums come last. */
@@ -32,22 +35,8 @@ export function groupAmounts<Key>(
   return groups;
 }
 
-/** A tax is a small part of the bill, so a large amount with a tax label is a base or a total. */
-function relabelLargeTaxes(amounts: LabelledAmount[]): LabelledAmount[] {
-  const largestSum = amounts
-    .filter(
-      ({ role, form }) => form === 'exact' && [...TOTAL_ROLES, 'subtotal', 'card'].includes(role),
-    )
-    .reduce((largest, { value }) => Math.max(largest, value), 0);
-  return amounts.map((amount) => {
-    if (largestSum === 0 || amount.value <= largestSum / 2) return amount;
-    if (amount.role === 'taxTotal') return { ...amount, role: 'totalWithTax', isApproximate: true };
-    return amount.role === 'tax' ? { ...amount, role: 'net' } : amount;
-  });
-}
-
 export function buildLedger(rows: TokenRow[], currency: string): Ledger {
-  const amounts = relabelLargeTaxes(rows.flatMap((row) => readRowAmounts(row, rows, currency)));
+  const amounts = relabelBySize(rows.flatMap((row) => readRowAmounts(row, rows, currency)));
   const countForm = (form: string) => amounts.filter((amount) => amount.form === form).length;
   const usesDecimals = countForm('exact') * 2 >= countForm('whole');
   const plausibleAmounts = amounts.filter(({ form }) => usesDecimals || form !== 'repaired');
@@ -61,6 +50,7 @@ export function buildLedger(rows: TokenRow[], currency: string): Ledger {
     amountsByRole: groupAmounts(plausibleAmounts, ({ role }) => role),
     rates: [...new Set(rates)].slice(-MAX_AMOUNTS_PER_ROLE),
     usesDecimals,
+    mentionsRounding: rows.some(({ keywords }) => hasConcept(keywords, 'rounding')),
   };
 }
 

@@ -53,13 +53,20 @@ function isUnprintedSum(test: (parts: LabelledAmount[], ledger: Ledger) => boole
 /** One part is as large as all others together, so it restates them. */
 function countsTwice(parts: LabelledAmount[]): boolean {
   const sum = parts.reduce((total, { value }) => total + value, 0);
-  return parts.some(({ value }) => value * 2 === sum);
+  return parts.some(({ value }) => value * 2 === sum) && !areDifferentTaxes(parts);
 }
 
-/** India's central and state taxes are equal, yet both count. */
-function areTwinTaxes(parts: LabelledAmount[]): boolean {
-  const centralParts = parts.filter(({ row }) => /c(?:entral)?\W*g\W*s\W*t/.test(row.foldedText));
-  return centralParts.length * 2 === parts.length;
+/** Equal amounts both count when they are in one row, or in adjacent rows with different names. */
+function areDifferentTaxes(parts: LabelledAmount[]): boolean {
+  const getName = ({ row }: LabelledAmount) => row.foldedText.replace(/[^a-z]/g, '');
+  return parts.some((part, index) => {
+    const next = parts[index + 1];
+    if (next?.value !== part.value || next.origin !== part.origin) return false;
+    return (
+      next.row === part.row ||
+      (next.row.index === part.row.index + 1 && getName(next) !== getName(part))
+    );
+  });
 }
 
 const findEvidence = defineFeatures<Subject>('tax', {
@@ -89,6 +96,13 @@ const findEvidence = defineFeatures<Subject>('tax', {
     -1.5,
     ({ value, sum, allParts }) => !sum && allParts.some((part) => part.value !== value),
   ],
+  oneRowOfTable: [
+    -1.5,
+    ({ value, sum, amounts, allParts }) =>
+      !sum &&
+      amounts.every(({ origin, role }) => origin === 'table' && role === 'tax') &&
+      allParts.some((part) => part.value !== value && part.origin === 'table'),
+  ],
   printedSum: [2.5, ({ amounts, sum }) => amounts.length > 0 && sum !== undefined],
   unprintedSum: [4, isUnprintedSum(() => true)],
   sumLeavesOutPart: [
@@ -96,6 +110,14 @@ const findEvidence = defineFeatures<Subject>('tax', {
     ({ amounts, sum, allParts }) =>
       amounts.length === 0 &&
       allParts.some(({ value }) => !sum?.parts.some((part) => part.value === value)),
+  ],
+  sumStartsAmongItems: [
+    -2,
+    isUnprintedSum((parts, ledger) =>
+      getAmounts(ledger, 'subtotal')
+        .slice(0, 1)
+        .some(({ row }) => parts.some((part) => part.row.index < row.index)),
+    ),
   ],
   sumWithRepair: [-3, isUnprintedSum((parts) => parts.some(({ form }) => form === 'repaired'))],
   sumWithRepeats: [
@@ -118,8 +140,12 @@ const findEvidence = defineFeatures<Subject>('tax', {
     -2,
     isUnprintedSum((parts) => new Set(parts.map(({ origin }) => origin)).size > 1),
   ],
-  sumCountsTwice: [-4, isUnprintedSum((parts) => countsTwice(parts) && !areTwinTaxes(parts))],
-  sumOfTwinTaxes: [5, isUnprintedSum(areTwinTaxes)],
+  sumCountsTwice: [-4, isUnprintedSum(countsTwice)],
+  sumOfEqualTaxes: [3.5, isUnprintedSum(areDifferentTaxes)],
+  sumOfAllParts: [
+    1,
+    ({ amounts, sum, allParts }) => amounts.length === 0 && sum?.parts.length === allParts.length,
+  ],
 });
 
 /** Amounts without a legible label that stand where a tax would, or beside a rate that fits. */

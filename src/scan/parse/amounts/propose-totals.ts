@@ -5,8 +5,8 @@ import {
   isAfterAdjustment,
   isAfterRounding,
   isBeforeAdjustment,
-  isBeforeRounding,
   isRemainder,
+  isRoundedTo,
   isTendered,
   isTenderedLessChange,
 } from './arithmetic';
@@ -103,7 +103,11 @@ const findArithmeticEvidence = defineFeatures<Subject>('total', {
   tenderedLessChange: [3.5, ({ value, ledger }) => isTenderedLessChange(value, ledger)],
   tendered: [-2.5, ({ value, ledger }) => isTendered(value, ledger)],
   afterRounding: [1, ({ value, ledger }) => isAfterRounding(value, ledger)],
-  beforeRounding: [-4, ({ value, ledger }) => isBeforeRounding(value, ledger)],
+  beforeRounding: [-4, ({ value, ledger }) => isRoundedTo(value, ledger, TOTAL_ROLES)],
+  beforeRoundingLine: [
+    -4,
+    ({ value, ledger }) => ledger.mentionsRounding && isRoundedTo(value, ledger, CANDIDATE_ROLES),
+  ],
   afterAdjustment: [2, ({ value, ledger }) => isAfterAdjustment(value, ledger)],
   beforeAdjustment: [-4, ({ value, ledger }) => isBeforeAdjustment(value, ledger)],
   remainder: [-3, ({ value, ledger }) => isRemainder(value, ledger)],

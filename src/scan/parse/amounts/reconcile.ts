@@ -16,6 +16,7 @@ export interface AmountPair {
 interface Subject {
   total: number;
   tax: number;
+  taxSources: TaxOption['sources'];
   extraSums: number[];
   ledger: Ledger;
 }
@@ -40,9 +41,22 @@ function addsUpWhenRounded({ total, tax, extraSums, ledger }: Subject): boolean 
   );
 }
 
+/** A hotel bill lists each night's taxes among the charges, and its total is the sum of them all. */
+function arePartsInColumnSum({ total, taxSources, ledger }: Subject): boolean {
+  if (taxSources.length < 2 || taxSources.length !== ledger.amountsByRole.get('tax')?.length)
+    return false;
+  const firstTotal = ledger.amountsByValue.get(total)?.[0];
+  const charges = ledger.amounts.filter(
+    ({ row, form }) => form === 'exact' && row.index < (firstTotal?.row.index ?? 0),
+  );
+  const chargeSum = charges.reduce((sum, { value }) => sum + value, 0);
+  return chargeSum === total && taxSources.every((source) => charges.includes(source));
+}
+
 const findTaxedEvidence = defineFeatures<Subject>('pair', {
   addsUp: [3.5, addsUp],
   addsUpWhenRounded: [2, (subject) => !addsUp(subject) && addsUpWhenRounded(subject)],
+  partsAreInColumnSum: [4, arePartsInColumnSum],
   netIsPrinted: [1, ({ total, tax, ledger }) => ledger.amountsByValue.has(total - tax)],
   matchesRate: [
     2,
@@ -78,7 +92,13 @@ export function proposeAmountPairs(ledger: Ledger): AmountPair[] {
   const createPair = (total: TotalOption | null, tax: TaxOption | null): AmountPair => {
     const evidence = [...findAbsenceEvidence({ total, tax }), ...(tax?.evidence ?? [])];
     if (total) {
-      const subject = { total: total.amount.value, tax: tax?.value ?? 0, extraSums, ledger };
+      const subject = {
+        total: total.amount.value,
+        tax: tax?.value ?? 0,
+        taxSources: tax?.sources ?? [],
+        extraSums,
+        ledger,
+      };
       const findPairEvidence = subject.tax > 0 ? findTaxedEvidence : findUntaxedEvidence;
       evidence.push(...total.evidence, ...findPairEvidence(subject));
     }

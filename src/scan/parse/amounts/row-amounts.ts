@@ -1,6 +1,7 @@
 import { countLetters } from '../layout/normalize-text';
 import { findCurrencyMarks, type CurrencyMark } from '../tokens/currency-marks';
 import type { TokenRow } from '../tokens/tokenize-rows';
+import { labelColumnSums } from './item-table';
 import { labelAmounts, MAX_MARK_LETTER_COUNT, type LabelledAmount } from './label-amounts';
 import { labelTaxColumns } from './tax-table';
 import { isTipSuggestion } from './tip-suggestions';
@@ -36,7 +37,7 @@ export function readRowAmounts(
   currency: string,
 ): LabelledAmount[] {
   if (row.amounts.length === 0 || isTipSuggestion(row, rows)) return [];
-  const numbers = labelAmounts(row, rows[row.index - 1]);
+  const numbers = labelColumnSums(labelAmounts(row, rows[row.index - 1]), row, rows);
   const marks = findCurrencyMarks(row);
   const amounts =
     labelTaxColumns(numbers, row, rows) ?? numbers.filter((number) => canBeMoney(number, marks));

@@ -19,21 +19,15 @@ const MIN_WEIGHT_PER_PRICE = 0.25;
 /** The confidence in the likeliest currency for a sign that the default currency does not use. */
 const GUESS_CONFIDENCE = 0.6;
 
-function weighMark(mark: CurrencyMark, { keywords, foldedText }: KeywordRow): number {
+function hasMoneyLabel({ keywords }: KeywordRow): boolean {
+  return hasConcept(keywords, 'total', 'finalTotal', 'due', 'amount', 'currency', 'paid', 'card');
+}
+
+function weighMark(mark: CurrencyMark, row: KeywordRow): number {
+  const { keywords, foldedText } = row;
   const isCode = mark.end - mark.start >= 3;
-  const isLabelled = hasConcept(
-    keywords,
-    'total',
-    'finalTotal',
-    'due',
-    'amount',
-    'currency',
-    'paid',
-    'card',
-    'cash',
-  );
   if (hasConcept(keywords, 'unrelated')) return 0.2;
-  if (isCode || isLabelled) return 2;
+  if (isCode || hasMoneyLabel(row)) return 2;
   if (mark.neighbor === 'price') return 1;
   if (mark.neighbor === 'number') return 0.4;
   const isColumnHeading = foldedText.length === 1 || hasConcept(keywords, 'itemColumn', 'net');
@@ -91,9 +85,16 @@ export function readCurrency(
   )
     .filter(({ weight }) => weight >= minWeight)
     .map(({ currency }) => currency);
-  const knownCurrencies = [...namedCurrencies, defaultCurrency];
+  const cluedCurrencies = findCluedCurrencies(rows);
+  // A receipt from the user's own country may name another dollar for an equivalent.
+  const isDomestic =
+    cluedCurrencies.includes(defaultCurrency) &&
+    !votes.some(({ currencies, row }) => currencies.length === 1 && hasMoneyLabel(row));
+  const knownCurrencies = isDomestic
+    ? [defaultCurrency, ...namedCurrencies]
+    : [...namedCurrencies, defaultCurrency];
   const weightSum = votes.reduce((sum, { weight }) => sum + weight, 0);
-  const candidates = tallyVotes(votes, [...knownCurrencies, ...findCluedCurrencies(rows)])
+  const candidates = tallyVotes(votes, [...knownCurrencies, ...cluedCurrencies])
     .filter(({ weight }) => weight >= minWeight)
     .map(({ currency, weight, row }) => {
       // Outside the few places with their own pound, `£` has one meaning.

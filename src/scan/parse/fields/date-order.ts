@@ -23,6 +23,14 @@ function findProvenOrder(rows: TokenRow[]): DateFormat | undefined {
   return new Set(orders).size === 1 ? orders[0] : undefined;
 }
 
+/** Month-first dates go with US dollars, and day-first dates with nearly every other currency. */
+export function isOrderForeign(
+  currency: string,
+  { dateFormat, defaultCurrency }: ParseContext,
+): boolean {
+  return currency !== defaultCurrency && (currency === 'USD') !== (dateFormat === 'mdy');
+}
+
 /** Decides which day each printed date means, and drops those that no receipt can have. */
 export function resolveDates(rows: TokenRow[], { dateFormat, today }: ParseContext): PrintedDate[] {
   const latestDay = addDays(today, 1);

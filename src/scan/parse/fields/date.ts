@@ -50,7 +50,8 @@ function findLabel({ token, row }: PrintedDate, rows: TokenRow[]): Keyword[] {
           .filter((cell) => getHorizontalGap(row, token, rowAbove, cell) < 0)
           .map((cell) => selectKeywords(rowAbove, cell))
       : [];
-  const labels = [...labelsBefore, ...(row.hasTime ? [] : labelsAbove)];
+  const isTableRow = rowAbove !== undefined && hasConcept(rowAbove.keywords, 'itemColumn');
+  const labels = [...labelsBefore, ...(row.hasTime || isTableRow ? [] : labelsAbove)];
   return labels.find((label) => hasConcept(label, ...LABEL_CONCEPTS)) ?? [];
 }
 
@@ -91,6 +92,10 @@ function contradictsSetting({ token, day, context }: Subject): boolean {
 }
 
 const findEvidence = defineFeatures<Subject>('date', {
+  onlyDay: [
+    1,
+    ({ day, dates, token }) => !token.isDamaged && dates.every((other) => other.day === day),
+  ],
   issueLabel: [5, ({ label }) => hasConcept(label, 'issueDate')],
   plainLabel: [
     2,
@@ -98,7 +103,7 @@ const findEvidence = defineFeatures<Subject>('date', {
   ],
   relatedLabel: [-0.7, ({ label }) => hasConcept(label, 'relatedDate')],
   deadlineLabel: [
-    -7,
+    -9,
     ({ label }) => hasConcept(label, 'deadline') && !hasConcept(label, 'issueDate'),
   ],
   besideTitle: [1, ({ row }) => hasConcept(row.keywords, 'title')],
@@ -108,7 +113,7 @@ const findEvidence = defineFeatures<Subject>('date', {
     ({ row, rows }) => !row.hasTime && [-1, 1].some((step) => rows[row.index + step]?.hasTime),
   ],
   lastOfStay: [1, isLastOfStay],
-  besidePrice: [-1, ({ row }) => getPrices(row).length > 0],
+  besidePrice: [-1.5, ({ row }) => getPrices(row).length > 0],
   inSentence: [-1, (subject) => countCellLetters(subject) > 22],
   inRange: [-2, isInRange],
   fullYear: [0.7, ({ token }) => token.hasFullYear],
@@ -150,11 +155,15 @@ export function proposeDates(rows: TokenRow[], context: ParseContext): DatePropo
   return [...bestProposals, proposeAbsence('date', -1.5)];
 }
 
-export function chooseDate(proposals: DateProposal[]): FieldReading<Day> | null {
+/** `isOrderForeign` says that the receipt is from a country that orders dates unlike the user. */
+export function chooseDate(
+  proposals: DateProposal[],
+  isOrderForeign: boolean,
+): FieldReading<Day> | null {
   const [best, ...others] = rankProposals(proposals);
   const date = proposals.find((proposal) => proposal.date?.day === best?.value)?.date;
   if (!best || !date) return null;
-  const otherOrderShare = date.isOrderGuessed ? 0.2 : 0.01;
+  const otherOrderShare = date.isOrderGuessed || isOrderForeign ? 0.2 : 0.01;
   const otherOrders = date.otherDays.map((value) => ({
     ...best,
     value,

@@ -34,7 +34,7 @@ export function chooseTotal(pairs: AmountPair[]): FieldReading<number> | null {
   return { ...reading, isDoubtful: reading.isDoubtful || isUnlabelled };
 }
 
-export function chooseTax(pairs: AmountPair[], total = Infinity): FieldReading<number> | null {
+export function chooseTax(pairs: AmountPair[], total = 0): FieldReading<number> | null {
   const proposals = pairs.map(({ tax, evidence }) => ({
     candidate: tax && createTaxCandidate(tax),
     evidence,

@@ -2,6 +2,7 @@ import type { PageText, RecognizedLine } from '../../../model/recognized-text';
 import { flattenPage, type FlatLine, type FramedLine } from './flatten-page';
 import { groupRows } from './group-rows';
 import { cleanLine, foldCharacters } from './normalize-text';
+import { pairColumns } from './pair-columns';
 import { removeOverlap } from './remove-overlap';
 import type { Cell, Row } from './row';
 
@@ -64,12 +65,14 @@ function buildPageRows(page: PageText, pageIndex: number): Row[] {
     .map((line) => ({ ...line, text: cleanLine(line.text) }))
     .filter(({ text }) => text !== '');
   const framedLines = lines.filter(hasGeometry);
-  const isFramed = page.width > 0 && page.height > 0 && framedLines.length > lines.length / 2;
+  const isFramed = page.width >= 1 && page.height >= 1 && framedLines.length > lines.length / 2;
   const framedRows = isFramed ? groupRows(flattenPage(framedLines)) : [];
   const plainLines = isFramed ? lines.filter((line) => !hasGeometry(line)) : lines;
   return [
     ...framedRows.map((rowLines) => createFramedRow(rowLines, page, pageIndex)),
-    ...plainLines.map(({ text }, lineIndex) => createPlainRow(text, pageIndex, lineIndex)),
+    ...pairColumns(plainLines.map(({ text }) => text)).map((text, lineIndex) =>
+      createPlainRow(text, pageIndex, lineIndex),
+    ),
   ];
 }
 

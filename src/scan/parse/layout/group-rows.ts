@@ -6,7 +6,8 @@ const MAX_ROW_OFFSET = 0.5;
 const MAX_AMOUNT_OFFSET = 0.95;
 const MAX_LINES_PER_ROW = 24;
 const MAX_AMOUNT_LENGTH = 20;
-const AMOUNT_ONLY = /^[^\d\s]{0,4} ?-?[\d.,' ]*[.,] ?\d{2}\W{0,2}[A-Za-z€]{0,3}$/;
+const AMOUNT_ONLY =
+  /^(?:[^\d\s]{0,2}|[A-Z]{2}\$|EUR|USD|CHF|GBP) ?-?[\d.,' ]*[.,] ?\d{2}\W{0,2}[A-Za-z€]{0,3}$/;
 
 /** One way to give rows to all amounts so far, as a list linked from the last amount. */
 interface Alignment {
@@ -52,10 +53,14 @@ function groupByPosition(lines: FlatLine[]): FlatLine[][] {
   return rows;
 }
 
+export function isAmountOnly(text: string): boolean {
+  return text.length <= MAX_AMOUNT_LENGTH && AMOUNT_ONLY.test(text);
+}
+
 function findTrailingAmounts(lines: FlatLine[]): FlatLine[] {
   return groupByPosition(lines)
     .map((row) => row.reduce((last, line) => (line.right > last.right ? line : last)))
-    .filter(({ line }) => line.text.length <= MAX_AMOUNT_LENGTH && AMOUNT_ONLY.test(line.text));
+    .filter(({ line }) => isAmountOnly(line.text));
 }
 
 function findBestAlignment(alignments: Alignment[]): Alignment | undefined {

@@ -10,7 +10,7 @@ const COMPOUND_STREET = new RegExp(`(?:${STREET_ENDINGS.join('|')})[\\s.,]{0,2}\
 const HOUSE_NUMBER = /^(?:no\W{0,2}\d|\d{2,6}[a-z]?[\s,-]+[a-z\d])/;
 /** `OR 97024`, `04109 Leipzig`, `BS1 9ZZ`, `V2C 0A0`, and `Fairview, OR`. */
 const POSTAL_LINE =
-  /[a-z][\s.,]{1,2}\d{5}(?:-\d{4})?$|\b\d{4,5}\s[a-z]{3}|\b[a-z]{1,2}\d[a-z\d]?\s\d[a-z][a-z\d]\b|, ?[a-z]{2}\.?$/;
+  /[a-z][\s.,]{1,2}\d{5}(?:-\d{4})?$|\b\d{4,5}\s[a-z]{3}|\b[a-z]{1,2}\d[a-z\d]?\s\d[a-z][a-z\d]\b|, ?[a-z]{2}\.?$|\b(?:nsw|vic|qld|wa|sa|tas|act)\W{1,2}\d{4}$/;
 const PHONE_NUMBER = /\d{2,4}[\s).-]{1,2}\d{3,4}[\s.-]?\d{4}|\+\d\d|(?:\d\d[ .]){4}/;
 const WEB_ADDRESS = /ww[w.]|[a-z] ?@ ?[a-z]+\.|\. ?(?:com|net|org)[/.]\w/;
 
@@ -25,6 +25,10 @@ export function isStreetLine({ foldedText, keywords }: Text): boolean {
 
 export function isAddressLine(text: Text): boolean {
   return isStreetLine(text) || POSTAL_LINE.test(text.foldedText);
+}
+
+export function isWebAddress({ foldedText }: Text): boolean {
+  return WEB_ADDRESS.test(foldedText);
 }
 
 export function isContactLine({ foldedText, keywords }: Text): boolean {

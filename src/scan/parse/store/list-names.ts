@@ -1,6 +1,7 @@
 import { countLetters, createTextKey, foldCharacters } from '../layout/normalize-text';
 import { hasConcept, type Keyword } from '../tokens/keywords';
 import { getPrices, type TokenRow } from '../tokens/tokenize-rows';
+import type { Concept } from '../words/word-list';
 import { extractName, truncateName, type NameLine } from './extract-name';
 import { isAddressLine, isContactLine, isRegistrationLine } from './line-kinds';
 import { getLineDistance, type Segment } from './segments';
@@ -16,6 +17,17 @@ export interface Name {
   lastLine: NameLine;
 }
 
+/** Keywords that are also usual in the names of stores. */
+const NAME_CONCEPTS: Concept[] = [
+  'businessType',
+  'descriptor',
+  'legalSuffix',
+  'street',
+  'country',
+  'slogan',
+  'discount',
+  'net',
+];
 const MAX_WRAPPED_LINE_COUNT = 3;
 const MAX_WRAPPED_LENGTH = 60;
 /** In line heights. */
@@ -53,9 +65,7 @@ export function hasTransactionData({ row, start, end, foldedText }: Segment): bo
 export function getBoilerplateShare({ lines, foldedText }: Name): number {
   const letterCounts = lines.flatMap(({ keywords, segment }) =>
     keywords
-      .filter(
-        (keyword) => !hasConcept([keyword], 'businessType', 'legalSuffix', 'street', 'country'),
-      )
+      .filter((keyword) => !hasConcept([keyword], ...NAME_CONCEPTS))
       .filter((keyword) => !keyword.isApproximate || hasConcept([keyword], 'title', 'greeting'))
       .map(({ start, end }) => countLetters(segment.row.foldedText.slice(start, end))),
   );

@@ -1,5 +1,5 @@
 import leven from 'leven';
-import { countLetters } from '../layout/normalize-text';
+import { countLetters, createTextKey } from '../layout/normalize-text';
 import { defineFeatures } from '../scoring/evidence';
 import { hasConcept } from '../tokens/keywords';
 import { followsIntro } from './list-names';
@@ -64,6 +64,17 @@ function isIncomplete(subject: NameOnPage): boolean {
   );
 }
 
+/** OCR often loses the ornate first letter of a logo, which a line in plain type then supplies. */
+function lacksFirstLetters(subject: NameOnPage): boolean {
+  const { key, text } = subject.name;
+  const otherKeys = [
+    ...listDomainKeys(subject),
+    ...subject.page.mentions.map((mention) => mention.key),
+  ];
+  const maxLostCount = /^[a-z]/.test(text) ? 3 : 1;
+  return otherKeys.some((other) => other.indexOf(key) > 0 && other.indexOf(key) <= maxLostCount);
+}
+
 /** What the rest of the receipt says about a name. */
 export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
   afterIntro: [4, ({ name }) => followsIntro(name.firstLine)],
@@ -90,6 +101,15 @@ export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
     (subject) =>
       findMentions(subject, subject.name.key).length > countMentions(subject, subject.name.key),
   ],
+  endsWithPlace: [
+    -1.5,
+    (subject) =>
+      subject.name.lines.length > 1 &&
+      findMentions(subject, createTextKey(subject.name.lastLine.text)).some(
+        ({ isAddress }) => isAddress,
+      ),
+  ],
+  lacksFirstLetters: [-1.5, lacksFirstLetters],
   incomplete: [-2, isIncomplete],
   equalsDomain: [1.5, (subject) => listDomainKeys(subject).includes(subject.name.key)],
   resemblesDomain: [2.5, resemblesDomain],

@@ -1,5 +1,6 @@
 import { createTextKey } from '../layout/normalize-text';
-import { isAddressLine, isContactLine, isStreetLine } from './line-kinds';
+import { hasConcept } from '../tokens/keywords';
+import { isAddressLine, isStreetLine, isWebAddress } from './line-kinds';
 import { followsIntro, isPricedRow, type Name } from './list-names';
 import { isInCustomerBlock } from './parties';
 import type { Segment } from './segments';
@@ -31,7 +32,14 @@ export function summarizePage(segments: Segment[], plainNames: Name[], domainNam
     /[a-z]{3}|[a-z][&.][a-z]|[^ -~]{2}/.test(foldedText),
   );
   const listKeys = (test: (name: Name) => boolean) => plainNames.filter(test).map(({ key }) => key);
+  const pricedRows = segments.map(({ row }) => row).filter(isPricedRow);
+  const firstPriceRowIndex = pricedRows[0]?.index ?? Infinity;
+  const firstSumRow = pricedRows.find(({ keywords }) => hasConcept(keywords, 'subtotal', 'total'));
+  const isInItemList = ({ row }: Segment) =>
+    row.index > firstPriceRowIndex && row.index < (firstSumRow?.index ?? 0);
   return {
+    firstPriceRowIndex,
+    isInItemList,
     medianHeight: getMedian(segments.map(({ height }) => height)),
     centerX: (left + right) / 2,
     width: right - left,
@@ -43,7 +51,9 @@ export function summarizePage(segments: Segment[], plainNames: Name[], domainNam
     plainNameBySegment: new Map(plainNames.map((name) => [name.firstLine.segment, name])),
     /** The lines that can mention the store again. Items and web addresses are left out. */
     mentions: segments
-      .filter((segment) => !isPricedRow(segment.row) && !isContactLine(segment))
+      .filter(
+        (segment) => !isPricedRow(segment.row) && !isInItemList(segment) && !isWebAddress(segment),
+      )
       .map((segment) => ({
         segment,
         key: createTextKey(segment.foldedText),

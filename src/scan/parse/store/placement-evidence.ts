@@ -44,11 +44,15 @@ function isOneLogo({ page }: NameOnPage, upper?: Segment, lower?: Segment): bool
   );
 }
 
+function isRegistrationOnly(line: Segment): boolean {
+  return isRegistrationLine(line) && !hasConcept(line.keywords, 'legalSuffix');
+}
+
 /** The line after the name is the first of the address, phone or registration lines. */
 function endsHeading({ name, page }: NameOnPage): boolean {
   const { below, row } = name.lastLine.segment;
   if (!below || row.index >= page.firstStreetRowIndex) return false;
-  return isAddressLine(below) || isContactLine(below) || isRegistrationLine(below);
+  return isAddressLine(below) || isContactLine(below) || isRegistrationOnly(below);
 }
 
 function hasBusinessDetails({ name }: NameOnPage): boolean {
@@ -59,10 +63,10 @@ function hasBusinessDetails({ name }: NameOnPage): boolean {
 }
 
 /** A footer lists the company beside its register, tax and bank details. */
-function isInLegalFooter({ name }: NameOnPage): boolean {
+function isInLegalFooter({ name, page }: NameOnPage): boolean {
   const { segment } = name.firstLine;
   return (
-    segment.row.index > 15 &&
+    segment.row.index > page.firstPriceRowIndex &&
     [segment, ...listNeighbors(segment, 'below', 2)].some(({ row }) =>
       hasConcept(row.keywords, 'registration', 'thirdParty', 'contact'),
     )
@@ -87,6 +91,7 @@ export const findPlacementEvidence = defineFeatures<NameOnPage>('store', {
         (line) => line && isPricedRow(line.row),
       ),
   ],
+  inItemList: [-2, ({ name, page }) => page.isInItemList(name.firstLine.segment)],
   sharesRow: [
     -0.5,
     ({ name: { firstLine }, page }) =>
@@ -108,7 +113,7 @@ export const findPlacementEvidence = defineFeatures<NameOnPage>('store', {
   streetDirectlyBelow: [0.5, hasLineBelow(1, isStreetLine)],
   addressBelow: [1, hasLineBelow(4, isAddressLine)],
   contactBelow: [0.3, hasLineBelow(6, isContactLine)],
-  registrationBelow: [1, hasLineBelow(1, isRegistrationLine)],
+  registrationBelow: [1, hasLineBelow(1, isRegistrationOnly)],
   streetDirectlyAbove: [
     -1.5,
     ({ name }) => listNeighbors(name.firstLine.segment, 'above', 1).some(isStreetLine),

@@ -28,11 +28,16 @@ const MAX_SEGMENTS_PER_ROW = 8;
 
 function splitRow(row: TokenRow): Segment[] {
   const groups: Cell[][] = [];
+  // A logo often has a picture between its two words.
+  const isTwoWords = /^[a-z']+\t[a-z']+(?: #\d+)?$/.test(row.foldedText);
   for (const [index, cell] of row.cells.entries()) {
     const previous = row.cells[index - 1];
     const height = Math.min(cell.height, previous?.height ?? 0);
     const characterWidth = (cell.right - cell.left) / (cell.end - cell.start);
-    const maxGap = Math.max(MAX_WORD_GAP * height, MAX_WORD_GAP_CHARACTERS * characterWidth);
+    const maxGap = Math.max(
+      MAX_WORD_GAP * height,
+      (isTwoWords ? 2 : 1) * MAX_WORD_GAP_CHARACTERS * characterWidth,
+    );
     if (previous && cell.left - previous.right < maxGap) groups.at(-1)?.push(cell);
     else groups.push([cell]);
   }

@@ -19,7 +19,9 @@ export function hasLegalSuffix({ lastLine }: Name): boolean {
 /** Whether the line has only words such as "Restaurant" and "Ltd", which name no one. */
 function isGenericLine({ keywords, text }: NameLine): boolean {
   const genericLength = keywords
-    .filter((keyword) => hasConcept([keyword], 'businessType', 'legalSuffix', 'country'))
+    .filter((keyword) =>
+      hasConcept([keyword], 'businessType', 'descriptor', 'legalSuffix', 'country'),
+    )
     .reduce((length, { start, end }) => length + end - start, 0);
   return genericLength > 0 && genericLength >= createTextKey(text).length - 1;
 }
@@ -47,12 +49,23 @@ function hasConnector({ lines }: Name): boolean {
 
 function getFragmentShare({ foldedText }: Name): number {
   const words = foldedText.split(' ');
-  return words.filter((word) => /^[a-z\d]{1,2}$/.test(word)).length / words.length;
+  return (
+    words.filter((word) => /^(?!l[ae]|el|d[aeiu]|of|on|co|mr)[a-z\d]{1,2}$/.test(word)).length /
+    words.length
+  );
 }
 
 /** What the words of a name say about it, wherever it is printed. */
 export const findWordingEvidence = defineFeatures<Name>('store', {
   legalSuffix: [2.5, hasLegalSuffix],
+  fullLegalName: [
+    0.7,
+    (name) =>
+      hasLegalSuffix(name) &&
+      name.lastLine.keywords.some(
+        (word) => hasConcept([word], 'legalSuffix') && word.end - word.start > 5,
+      ),
+  ],
   businessType: [1.2, ({ keywords }) => hasConcept(keywords, 'businessType')],
   genericOnly: [-4, ({ lines }) => lines.every(isGenericLine)],
   boilerplateShare: [-3, getBoilerplateShare],
@@ -60,6 +73,10 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
   title: [-2, ({ keywords }) => hasConcept(keywords, 'title')],
   metadata: [-1, ({ keywords }) => hasConcept(keywords, 'metadata', 'itemColumn')],
   greeting: [-2, ({ keywords }) => hasConcept(keywords, 'greeting')],
+  slogan: [
+    -1,
+    ({ keywords }) => Math.min(2, keywords.filter((word) => hasConcept([word], 'slogan')).length),
+  ],
   thirdParty: [-2.5, ({ keywords }) => hasConcept(keywords, 'thirdParty')],
   streetWord: [-1, ({ keywords }) => hasConcept(keywords, 'street')],
   address: [-3, isAddressLine],

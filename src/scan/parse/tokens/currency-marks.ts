@@ -10,7 +10,8 @@ export interface CurrencyMark extends Span {
   neighbor: 'price' | 'number' | 'none';
 }
 
-const SIGN_OR_WORD = /(?<![a-z])(?:[a-z]{1,2}\$|[a-z]{2,5}(?![a-z]))|[$€£¥₹₩₪₺₫₱฿₽₴₦円元원]/g;
+const SIGN_OR_WORD =
+  /(?<![a-z/])(?:[a-z]{1,2}\$|r(?=\d+[.,]\d\d)|[a-z]{2,5}(?![a-z]))|[$€£¥₹₩₪₺₫₱฿₽₴₦円元원]/g;
 const PRICE_BEFORE = /\d[.,] ?(?:\d{2,3}|-)\s?[$)]?\s?$/;
 const PRICE_AFTER = /^[\s.:)$*-]{0,4}[\do]*(?:[,.' ]\d{3})*[.,] ?(?:\d\d|-)/;
 

@@ -26,6 +26,7 @@ const CURRENCY_LISTS_BY_SIGN = {
   kc: 'CZK',
   lei: 'RON MDL',
   sfr: 'CHF',
+  r: 'ZAR MYR INR BRL',
   rm: 'MYR',
   rp: 'IDR',
   us$: 'USD',

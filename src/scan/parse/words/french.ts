@@ -39,6 +39,7 @@ export const french: WordList = {
     thirdParty: 'banque',
     legalSuffix: 'société anonyme, sarl, sas, sasu, sa, eurl, snc, sprl, ltée',
     businessType: 'boulangerie, brasserie, bistrot, pharmacie, supermarché, librairie, tabac',
+    slogan: 'pour, nous, est, vos, nos, toujours',
     street: 'rue, bd, chemin, quai, cours, impasse, cedex, centre commercial, boul',
     country: 'belgique, suisse',
     registration: 'siret, siren, rcs, naf, tva intra, n tva, no tva',

@@ -27,7 +27,7 @@ export const malay: WordList = {
     itemColumn: 'harga, perkara, kuantiti',
     greeting: 'terima kasih, selamat datang, sila',
     storeIntro: 'selamat datang ke, dimiliki oleh',
-    legalSuffix: 'sdn bhd, bhd, berhad, sb, plt, tbk',
+    legalSuffix: 'sdn bhd, sdn, bhd, berhad, sb, plt, tbk',
     businessType: 'restoran, kedai, pasaraya, pasar, perniagaan, syarikat, farmasi, toko',
     street: `jalan, jln, lorong, taman, tmn, persiaran, lebuh, lebuhraya, bandar, kampung, kawasan,
       seksyen, lot, tingkat, wisma`,

@@ -43,6 +43,8 @@ type HeaderConcept =
   | 'thirdParty' // Banks and makers of tills
   | 'legalSuffix'
   | 'businessType'
+  | 'descriptor' // Describes a business without naming it: Authentic Italian
+  | 'slogan' // Common in sentences and rare in names
   | 'street'
   | 'country'
   | 'contact'

@@ -1,0 +1,24 @@
+import type { LabelledAmount } from './label-amounts';
+import { TOTAL_ROLES, type Role } from './roles';
+
+const BILL_ROLES: Role[] = [...TOTAL_ROLES, 'subtotal', 'card'];
+
+/** What an amount with each role is instead, when it is most of the bill. */
+const LARGE_AMOUNT_ROLES: Partial<Record<Role, Role>> = {
+  tax: 'net',
+  taxTotal: 'totalWithTax',
+  rounding: 'finalTotal',
+};
+
+/** Tax and rounding are small parts of a bill, so a large amount with such a label is a sum. */
+export function relabelBySize(amounts: LabelledAmount[]): LabelledAmount[] {
+  const billValues = amounts
+    .filter(({ role, form, value }) => form === 'exact' && value > 0 && BILL_ROLES.includes(role))
+    .map(({ value }) => value)
+    .sort((a, b) => a - b);
+  const typicalBill = billValues[Math.floor(billValues.length / 2)] ?? Infinity;
+  return amounts.map((amount) => {
+    const role = amount.value > typicalBill * 0.45 ? LARGE_AMOUNT_ROLES[amount.role] : undefined;
+    return role ? { ...amount, role } : amount;
+  });
+}

@@ -6,6 +6,7 @@ const SUM_ROLES: Role[] = [...TOTAL_ROLES, 'subtotal', 'amount', 'gross'];
 const SETTLED_ROLES: Role[] = [...TOTAL_ROLES, ...PAYMENT_ROLES];
 /** The smallest coin, in minor units, where cash is rounded. */
 const ROUNDING_STEP = 5;
+const MAX_PAYMENT_ROW_GAP = 7;
 
 function getPositiveValues(ledger: Ledger, ...roles: Role[]): number[] {
   return getAmounts(ledger, ...roles).flatMap(({ value }) => value || []);
@@ -22,6 +23,22 @@ export function isTenderedLessChange(total: number, ledger: Ledger): boolean {
 export function isTendered(value: number, ledger: Ledger): boolean {
   return getPositiveValues(ledger, 'change').some((change) =>
     isPrintedAs(ledger, value - change, ...SUM_ROLES),
+  );
+}
+
+/** The same sum when labels are illegible: a round amount and its change follow the total. */
+export function precedesPaymentAndChange(
+  total: number,
+  { amountsByValue, amounts }: Ledger,
+): boolean {
+  const rowIndex = amountsByValue.get(total)?.[0]?.row.index ?? Infinity;
+  const nextPrices = amounts.filter(
+    ({ row, form }) =>
+      form === 'exact' && row.index > rowIndex && row.index <= rowIndex + MAX_PAYMENT_ROW_GAP,
+  );
+  return nextPrices.some(
+    ({ value }, index) =>
+      value > total && value % 500 === 0 && nextPrices[index + 1]?.value === value - total,
   );
 }
 

@@ -52,8 +52,9 @@ function readLabelBefore(row: TokenRow, span: Span): Label {
 function readLabelAbove(amount: AmountToken, row: TokenRow, rowAbove: TokenRow): Label | null {
   if (getPrices(rowAbove).length > 0) return null;
   const isStacked = row.cells.length === 1 && rowAbove.cells.length === 1;
+  if (isStacked) return readLabel(rowAbove, { start: 0, end: rowAbove.text.length }, 'above');
   const cell = rowAbove.cells.find(
-    (cellAbove) => isStacked || getHorizontalGap(row, amount, rowAbove, cellAbove) < 0,
+    (cellAbove) => getHorizontalGap(row, amount, rowAbove, cellAbove) < 0,
   );
   return cell ? readLabel(rowAbove, cell, 'above') : null;
 }

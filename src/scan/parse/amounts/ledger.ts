@@ -2,7 +2,7 @@ import { hasConcept } from '../tokens/keywords';
 import type { TokenRow } from '../tokens/tokenize-rows';
 import type { LabelledAmount } from './label-amounts';
 import { relabelBySize } from './relabel-by-size';
-import type { Role } from './roles';
+import { TOTAL_ROLES, type Role } from './roles';
 import { readRowAmounts } from './row-amounts';
 import { MAX_TAX_RATE } from './tax-rates';
 import { isTipSuggestion } from './tip-suggestions';
@@ -35,10 +35,17 @@ export function groupAmounts<Key>(
   return groups;
 }
 
+function isWrittenWithDecimals(amounts: LabelledAmount[]): boolean {
+  const sums = amounts.filter(({ role }) => [...TOTAL_ROLES, 'subtotal', 'amount'].includes(role));
+  const sample = sums.length > 0 ? sums : amounts;
+  const countForm = (group: LabelledAmount[], form: string) =>
+    group.filter((amount) => amount.form === form).length;
+  return [sample, amounts].some((group) => countForm(group, 'exact') >= countForm(group, 'whole'));
+}
+
 export function buildLedger(rows: TokenRow[], currency: string): Ledger {
   const amounts = relabelBySize(rows.flatMap((row) => readRowAmounts(row, rows, currency)));
-  const countForm = (form: string) => amounts.filter((amount) => amount.form === form).length;
-  const usesDecimals = countForm('exact') * 2 >= countForm('whole');
+  const usesDecimals = isWrittenWithDecimals(amounts);
   const plausibleAmounts = amounts.filter(({ form }) => usesDecimals || form !== 'repaired');
   const rates = rows
     .filter((row) => !isTipSuggestion(row, rows))

@@ -103,6 +103,11 @@ const findEvidence = defineFeatures<Subject>('tax', {
       amounts.every(({ origin, role }) => origin === 'table' && role === 'tax') &&
       allParts.some((part) => part.value !== value && part.origin === 'table'),
   ],
+  repeatedPart: [
+    -1.5,
+    ({ value, allParts }) =>
+      allParts.length > 3 && allParts.filter((part) => part.value === value).length > 1,
+  ],
   printedSum: [2.5, ({ amounts, sum }) => amounts.length > 0 && sum !== undefined],
   unprintedSum: [4, isUnprintedSum(() => true)],
   sumLeavesOutPart: [

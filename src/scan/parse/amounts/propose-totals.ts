@@ -9,6 +9,7 @@ import {
   isRoundedTo,
   isTendered,
   isTenderedLessChange,
+  precedesPaymentAndChange,
 } from './arithmetic';
 import type { LabelledAmount } from './label-amounts';
 import { getAmounts, isWellFormed, type Ledger } from './ledger';
@@ -88,6 +89,19 @@ const findPrintEvidence = defineFeatures<Subject>('total', {
     ({ amounts, ledger }) => !amounts.some((amount) => isWellFormed(amount, ledger)),
   ],
   withoutDecimals: [-1.5, ({ amounts }) => amounts.every(({ form }) => form === 'whole')],
+  belowChange: [
+    -0.7,
+    ({ amounts, ledger }) =>
+      getAmounts(ledger, 'change').some((change) =>
+        amounts.every(({ row }) => row.index > change.row.index),
+      ),
+  ],
+  paymentWithChange: [
+    -1.5,
+    ({ amounts, ledger }) =>
+      amounts.every(({ role }) => PAYMENT_ROLES.includes(role)) &&
+      getAmounts(ledger, 'change').some(({ value }) => value > 0),
+  ],
   zero: [-8, ({ value }) => value === 0],
   repeated: [0.8, ({ amounts }) => Math.log2(Math.min(4, amounts.length))],
   largest: [1.5, ({ value, largestValue }) => value === largestValue],
@@ -101,6 +115,7 @@ const findPrintEvidence = defineFeatures<Subject>('total', {
 
 const findArithmeticEvidence = defineFeatures<Subject>('total', {
   tenderedLessChange: [3.5, ({ value, ledger }) => isTenderedLessChange(value, ledger)],
+  beforePaymentAndChange: [2, ({ value, ledger }) => precedesPaymentAndChange(value, ledger)],
   tendered: [-2.5, ({ value, ledger }) => isTendered(value, ledger)],
   afterRounding: [1, ({ value, ledger }) => isAfterRounding(value, ledger)],
   beforeRounding: [-4, ({ value, ledger }) => isRoundedTo(value, ledger, TOTAL_ROLES)],

@@ -53,10 +53,22 @@ function arePartsInColumnSum({ total, taxSources, ledger }: Subject): boolean {
   return chargeSum === total && taxSources.every((source) => charges.includes(source));
 }
 
+/** The gross amounts of the tax table's rows come to the total. */
+function tableAddsUp({ total, taxSources, ledger }: Subject): boolean {
+  if (taxSources.length < 2) return false;
+  const grossValues = taxSources.map(({ row, value, isNegative }) => {
+    const base = getAmounts(ledger, 'gross', 'net').find((amount) => amount.row === row);
+    const gross = (base?.value ?? NaN) + (base?.role === 'net' ? value : 0);
+    return isNegative ? -gross : gross;
+  });
+  return grossValues.reduce((sum, value) => sum + value, 0) === total;
+}
+
 const findTaxedEvidence = defineFeatures<Subject>('pair', {
   addsUp: [3.5, addsUp],
   addsUpWhenRounded: [2, (subject) => !addsUp(subject) && addsUpWhenRounded(subject)],
-  partsAreInColumnSum: [4, arePartsInColumnSum],
+  partsAreInColumnSum: [5, arePartsInColumnSum],
+  tableAddsUp: [3, tableAddsUp],
   netIsPrinted: [1, ({ total, tax, ledger }) => ledger.amountsByValue.has(total - tax)],
   matchesRate: [
     2,

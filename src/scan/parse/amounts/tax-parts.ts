@@ -42,16 +42,16 @@ export function listTaxSums(parts: LabelledAmount[]): TaxSum[] {
   const distinctParts = [...groupAmounts(parts, ({ value }) => value).values()].flatMap((group) =>
     group.slice(0, 1),
   );
-  const groups = [...splitIntoBlocks(parts), distinctParts, parts].flatMap((group) => {
+  const groups = [...splitIntoBlocks(parts), distinctParts].flatMap((group) => {
     // The largest may be the printed sum of the others, and a repaired number may be no amount.
     const largestValue = Math.max(...group.map(({ value }) => value));
     return [
       group,
       group.filter(({ form }) => form !== 'repaired'),
-      group.filter(({ value }) => value < largestValue),
+      group.filter((part) => part !== group.find(({ value }) => value === largestValue)),
     ];
   });
-  return groups
+  return [...groups, parts]
     .filter((group) => group.length > 1)
     .map(addParts)
     .filter(({ value }) => value > 0);

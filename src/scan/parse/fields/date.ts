@@ -28,7 +28,7 @@ interface Subject extends PrintedDate {
   context: ParseContext;
 }
 
-const THRESHOLDS: Thresholds = { fill: 0.1, trust: 0.85 };
+const THRESHOLDS: Thresholds = { fill: 0.1, trust: 0.72 };
 /** Bounds the work on a long statement, whose own date is on its first page. */
 const MAX_DATE_COUNT = 60;
 const LABEL_CONCEPTS: Concept[] = ['date', 'issueDate', 'relatedDate', 'deadline'];
@@ -163,7 +163,7 @@ export function chooseDate(
   const [best, ...others] = rankProposals(proposals);
   const date = proposals.find((proposal) => proposal.date?.day === best?.value)?.date;
   if (!best || !date) return null;
-  const otherOrderShare = date.isOrderGuessed || isOrderForeign ? 0.2 : 0.01;
+  const otherOrderShare = date.isOrderGuessed || isOrderForeign ? 0.3 : 0.01;
   const otherOrders = date.otherDays.map((value) => ({
     ...best,
     value,

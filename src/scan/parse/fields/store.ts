@@ -17,6 +17,7 @@ import {
   isDataLine,
   isPricedRow,
   listWrappedNames,
+  precedesOutro,
   type Name,
 } from '../store/list-names';
 import {
@@ -43,7 +44,7 @@ const TRAILING_ROW_COUNT = 40;
 /** Any line of the header can be the name. Further down, something must point to it. */
 function isWorthScoring(name: Name, page: PageSummary): boolean {
   const { row, below } = name.firstLine.segment;
-  if (row.index < HEADER_ROW_COUNT) return true;
+  if (row.index < HEADER_ROW_COUNT || precedesOutro(name.lastLine)) return true;
   if (followsIntro(name.firstLine) || followsPartyLabel(name.firstLine.segment, 'seller'))
     return true;
   if (isPricedRow(row)) return false;

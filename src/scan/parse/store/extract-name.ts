@@ -23,12 +23,13 @@ const NAME_ENDINGS = [
   /\s[a-z]{0,2}\d{5,}/,
   /\s\(?\d{3}[\s).-]+\d{3}[\s.-]\d{4}/, // A phone number
   /(?:\s[-|*/]\s|\s?[·•]\s?|,\s?(?! ?(?:inc|llc|ltd)\b))(?=.*\d)/, // An address
+  /\s(?:est|since|seit|depuis)\W{1,2}\d{4}/, // A year of founding
   /!(?![a-z])/,
 ];
 /** What may follow a name: a place, a number, a remark or the next cell. */
 const POSSIBLE_ENDING = /,|\s[-@|/]\s|\s?[(:]|\s(?=\d+\b)|\t/g;
 const LEADING_DECORATION =
-  /^(?:#\d+\s|\d{5,}\s|(?:copyright )?20\d\d\s|[^a-z\d&(\u0370-\u1fff\u3040-\ud7ff])+/;
+  /^(?:(?:#|store\W{1,2}|0)\d+\s|\d{5,}\s|(?:copyright )?20\d\d\s|[^a-z\d&(\u0370-\u1fff\u3040-\ud7ff])+/;
 const TRAILING_DECORATION = /\s[^a-z\d&\u0370-\ud7ff]+$|[^a-z\d).&\u0370-\u1fff\u3040-\ud7ff]+$/;
 const MAX_SHORTENED_COUNT = 3;
 
@@ -39,25 +40,13 @@ function findNameStart(segment: Segment): number {
   return start + (LEADING_DECORATION.exec(text)?.[0].length ?? 0);
 }
 
-/** The end of the first run of legal suffixes: `GmbH & Co. KG`. */
-function findSuffixEnd({ keywords }: Segment, start: number): number | undefined {
-  const suffixes = keywords.filter(
-    (word) => word.start > start && hasConcept([word], 'legalSuffix'),
-  );
-  const [first] = suffixes.filter((word) => word.end - word.start > 2 && !word.isApproximate);
-  return (
-    first &&
-    suffixes.reduce(
-      (end, word) => (word.start <= end + 4 ? Math.max(end, word.end) : end),
-      first.end,
-    )
-  );
-}
-
 function findNameEnd(segment: Segment, start: number): number {
   const { foldedText } = segment.row;
   const text = foldedText.slice(start, segment.end);
-  const suffixEnd = findSuffixEnd(segment, start) ?? segment.end;
+  // The number in `Cafe 101` is part of the name.
+  const typeEnd = segment.keywords.find(
+    (word) => word.start === start && hasConcept([word], 'businessType'),
+  )?.end;
   const detailStarts = segment.keywords
     .filter((keyword) => hasConcept([keyword], 'contact', 'registration'))
     .map((keyword) => keyword.start)
@@ -65,9 +54,9 @@ function findNameEnd(segment: Segment, start: number): number {
   const endings = [
     ...NAME_ENDINGS.map((pattern) => start + text.search(pattern)),
     ...detailStarts,
-    suffixEnd + (/^\.?\)?/.exec(foldedText.slice(suffixEnd))?.[0].length ?? 0),
+    findKeyword(segment.keywords, 'storeOutro')?.start ?? segment.end,
   ];
-  return Math.min(segment.end, ...endings.filter((offset) => offset > start));
+  return Math.min(segment.end, ...endings.filter((offset) => offset > start && offset !== typeEnd));
 }
 
 /** Joins letter-spaced words (`O A K`), repairs `DEP0T`, and drops a sentence's full stop. */
@@ -103,8 +92,11 @@ export function extractName(segment: Segment): NameLine | null {
   return createNameLine(segment, { start, end: findNameEnd(segment, start) }, false);
 }
 
-/** The leading words of `line`, up to a separator or as far as they spell one of `domainKeys`. */
-export function shortenName({ segment, start, end }: NameLine, domainKeys: string[]): NameLine[] {
+/** The leading words of `line`, up to a legal suffix or separator, or that spell one of `domainKeys`. */
+export function shortenName(
+  { segment, start, end, keywords }: NameLine,
+  domainKeys: string[],
+): NameLine[] {
   const text = segment.row.foldedText.slice(start, end);
   const domainEndings =
     domainKeys.length === 0
@@ -112,9 +104,13 @@ export function shortenName({ segment, start, end }: NameLine, domainKeys: strin
       : [...text.matchAll(/ /g)].filter(({ index }) =>
           domainKeys.includes(createTextKey(text.slice(0, index))),
         );
-  const lengths = new Set(
-    [...domainEndings, ...text.matchAll(POSSIBLE_ENDING)].map(({ index }) => index),
+  const suffixes = keywords.filter(
+    (word) => hasConcept([word], 'legalSuffix') && word.end < end - 2,
   );
+  const lengths = new Set([
+    ...suffixes.map((word) => word.end - start + Number(text[word.end - start] === '.')),
+    ...[...domainEndings, ...text.matchAll(POSSIBLE_ENDING)].map(({ index }) => index),
+  ]);
   return [...lengths]
     .slice(0, MAX_SHORTENED_COUNT)
     .flatMap((length) => createNameLine(segment, { start, end: start + length }, true) ?? []);

@@ -33,7 +33,9 @@ export function isWebAddress({ foldedText }: Text): boolean {
 
 export function isContactLine({ foldedText, keywords }: Text): boolean {
   return (
-    hasConcept(keywords, 'contact') || PHONE_NUMBER.test(foldedText) || WEB_ADDRESS.test(foldedText)
+    (hasConcept(keywords, 'contact') && /[\d:]/.test(foldedText)) ||
+    PHONE_NUMBER.test(foldedText) ||
+    WEB_ADDRESS.test(foldedText)
   );
 }
 

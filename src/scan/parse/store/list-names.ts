@@ -48,10 +48,19 @@ export function createName(firstLine: NameLine, ...otherLines: NameLine[]): Name
 }
 
 /** Whether "Welcome to" or the like ends just before `line`, in its row or the one above. */
-export function followsIntro({ segment }: NameLine): boolean {
+export function followsIntro({ segment, keywords }: NameLine): boolean {
+  if (hasConcept(keywords.slice(0, 1), 'greeting') || /\b(?:our|us)\b/.test(segment.foldedText))
+    return false;
   if (hasConcept(segment.keywords, 'storeIntro')) return true;
   const { above } = segment;
   return above !== undefined && hasConcept(above.keywords, 'storeIntro') && !extractName(above);
+}
+
+export function precedesOutro({ segment, end }: NameLine): boolean {
+  return hasConcept(
+    segment.keywords.filter(({ start }) => start >= end),
+    'storeOutro',
+  );
 }
 
 export function hasTransactionData({ row, start, end, foldedText }: Segment): boolean {

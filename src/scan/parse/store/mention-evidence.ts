@@ -2,7 +2,7 @@ import leven from 'leven';
 import { countLetters, createTextKey } from '../layout/normalize-text';
 import { defineFeatures } from '../scoring/evidence';
 import { hasConcept } from '../tokens/keywords';
-import { followsIntro } from './list-names';
+import { followsIntro, precedesOutro } from './list-names';
 import type { NameOnPage } from './page-summary';
 import { followsPartyLabel, isInCustomerBlock } from './parties';
 
@@ -75,9 +75,35 @@ function lacksFirstLetters(subject: NameOnPage): boolean {
   return otherKeys.some((other) => other.indexOf(key) > 0 && other.indexOf(key) <= maxLostCount);
 }
 
+/** Whether another line consists of the name and a postal code. */
+function isTown(subject: NameOnPage): boolean {
+  const { key } = subject.name;
+  return findMentions(subject, key).some(
+    (mention) =>
+      /^(?:[a-z]{2}\d{5,9}|\d{4,5})$/.test(mention.key.replace(key, '')) && mention.isAddress,
+  );
+}
+
+function isMisspellingOf(key: string, rightKey: string): boolean {
+  if (key.includes(rightKey) || rightKey.startsWith(key)) return false;
+  return (
+    Math.abs(key.length - rightKey.length) <= 3 && leven(key, rightKey) <= rightKey.length * 0.4
+  );
+}
+
+/** Logos are misread more often than the plain type of a greeting or a web address. */
+function isMisspelled(subject: NameOnPage): boolean {
+  const { name, page } = subject;
+  const plainKeys = [...listDomainKeys(subject), ...page.introducedKeys];
+  return !plainKeys.includes(name.key) && plainKeys.some((key) => isMisspellingOf(name.key, key));
+}
+
 /** What the rest of the receipt says about a name. */
 export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
   afterIntro: [4, ({ name }) => followsIntro(name.firstLine)],
+  beforeOutro: [3.5, ({ name }) => precedesOutro(name.lastLine)],
+  town: [-2.5, isTown],
+  misspelled: [-2, isMisspelled],
   resemblesIntroduced: [
     1,
     ({ name, page }) =>
@@ -126,6 +152,13 @@ export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
 /** For a name that is taken from a web address, as when the logo was not recognised. */
 export const findDomainEvidence = defineFeatures<NameOnPage>('domain', {
   found: [0.5, () => true],
+  correctsHeading: [
+    1.5,
+    ({ name, page }) =>
+      page.leadingSegments.some(({ foldedText }) =>
+        isMisspellingOf(createTextKey(foldedText), name.key),
+      ),
+  ],
   email: [-1, ({ name }) => name.firstLine.segment.foldedText.includes('@')],
   mentioned: [1.5, (subject) => countMentions(subject, subject.name.key) > 0],
   thirdParty: [-3, ({ name }) => hasConcept(name.firstLine.segment.keywords, 'thirdParty')],

@@ -14,6 +14,11 @@ export function findPartyLabel(segment: Segment, party: Party): Keyword | null {
   const { row, start, end, keywords } = segment;
   const label = findKeyword(keywords, party);
   if (!label || /[a-z\d]/.test(row.foldedText.slice(start, label.start))) return null;
+  const continuesGreeting =
+    label.end - label.start <= 2 &&
+    segment.above !== undefined &&
+    hasConcept(segment.above.keywords, 'greeting');
+  if (continuesGreeting) return null;
   const isPhrase =
     row.text.slice(label.start, label.end).includes(' ') && label.end - label.start > 5;
   return isPhrase || LABEL_ENDING.test(row.foldedText.slice(label.end, end)) ? label : null;

@@ -55,6 +55,15 @@ function endsHeading({ name, page }: NameOnPage): boolean {
   return isAddressLine(below) || isContactLine(below) || isRegistrationOnly(below);
 }
 
+/** A line such as "Wood Fired Pizza", directly under the first line of the heading. */
+function describesLineAbove({ name, page }: NameOnPage): boolean {
+  const { segment } = name.firstLine;
+  const [firstSegment] = page.leadingSegments;
+  if (!firstSegment || segment.above !== firstSegment || !isWrappable(firstSegment, segment))
+    return false;
+  return hasConcept(name.keywords, 'businessType', 'descriptor') && !hasLegalSuffix(name);
+}
+
 function hasBusinessDetails({ name }: NameOnPage): boolean {
   return [
     getTextAfter(name),
@@ -109,6 +118,14 @@ export const findPlacementEvidence = defineFeatures<NameOnPage>('store', {
     (subject) =>
       isOneLogo(subject, subject.name.lastLine.segment, subject.name.lastLine.segment.below),
   ],
+  describesLineAbove: [-1.5, describesLineAbove],
+  numberedName: [
+    2.5,
+    (subject) =>
+      isStreetLine(subject.name) &&
+      !hasConcept(subject.name.keywords, 'street') &&
+      hasLineBelow(3, isStreetLine)(subject),
+  ],
   endsHeading: [0.8, endsHeading],
   streetDirectlyBelow: [0.5, hasLineBelow(1, isStreetLine)],
   addressBelow: [1, hasLineBelow(4, isAddressLine)],
@@ -127,7 +144,10 @@ export const findPlacementEvidence = defineFeatures<NameOnPage>('store', {
       !hasLegalSuffix(name),
   ],
   registrationInLine: [1.5, ({ name }) => isRegistrationLine(getTextAfter(name))],
-  branchNumber: [1, ({ name }) => /^[\s#-]+\d+$/.test(getTextAfter(name).foldedText)],
+  branchNumber: [
+    1,
+    ({ name }) => !name.lastLine.isShortened && /^[\s#-]+\d+$/.test(getTextAfter(name).foldedText),
+  ],
 });
 
 /** An invoice shows two parties. The sender's block has business details; the recipient's has none. */
@@ -138,7 +158,7 @@ export const findInvoiceEvidence = defineFeatures<NameOnPage>('invoice', {
     2,
     ({ name }) => isAddressLine(getTextAfter(name)) && isStreetLine(getTextAfter(name)),
   ],
-  legalFooter: [2.5, (subject) => hasLegalSuffix(subject.name) && isInLegalFooter(subject)],
+  legalFooter: [3.5, (subject) => hasLegalSuffix(subject.name) && isInLegalFooter(subject)],
   wrapped: [-1.5, ({ name }) => name.lines.length - 1],
   size: [0.7, getRelativeSize],
 });

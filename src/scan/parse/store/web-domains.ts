@@ -7,6 +7,8 @@ import type { Segment } from './segments';
 const DOMAIN =
   /(?<=(?:ww ?[.,]|[a-z\d]@) ?)[a-z][a-z\d -]{1,30}?(?= ?\. ?[a-z]{2})|(?<![a-z\d-])[a-z][a-z\d-]{2,30}(?= ?\. ?(?:com|net|org|co\.[a-z]{2})\b|\.(?:io|de|fr|nl|ca|ie|es|it|ch|at|be|pl|cz|se|eu)\b)/;
 
+const SOCIAL_PAGE = /(?<=(?:facebook|twitter|instagram) ?\. ?com ?\/ ?)[a-z][a-z\d]{3,30}/;
+
 /** Mail providers and social networks, whose names say nothing about the business. */
 const SHARED_DOMAINS = new Set(
   `gmail googlemail hotmail outlook live yahoo icloud aol gmx web protonmail facebook twitter
@@ -16,7 +18,9 @@ const SHARED_DOMAINS = new Set(
 /** The names in the web and e-mail addresses of the business: `oakhardware` in oakhardware.com. */
 export function findDomainNames(segments: Segment[]): NameLine[] {
   return segments.flatMap((segment) => {
-    const match = segment.foldedText.includes('.') ? DOMAIN.exec(segment.foldedText) : null;
+    const match = segment.foldedText.includes('.')
+      ? (SOCIAL_PAGE.exec(segment.foldedText) ?? DOMAIN.exec(segment.foldedText))
+      : null;
     if (!match || SHARED_DOMAINS.has(createTextKey(match[0])) || isInCustomerBlock(segment))
       return [];
     const start = segment.start + match.index;

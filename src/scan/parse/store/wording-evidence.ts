@@ -16,6 +16,12 @@ export function hasLegalSuffix({ lastLine }: Name): boolean {
   return endsWithLegalSuffix(lastLine);
 }
 
+function hasWordsAfterSuffix(name: Name): boolean {
+  const { keywords, end } = name.lastLine;
+  const lastWords = keywords.filter((word) => word.end >= end - 2);
+  return hasLegalSuffix(name) && !hasConcept(lastWords, 'legalSuffix', 'businessType');
+}
+
 /** Whether the line has only words such as "Restaurant" and "Ltd", which name no one. */
 function isGenericLine({ keywords, text }: NameLine): boolean {
   const genericLength = keywords
@@ -97,6 +103,20 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
     ({ foldedText }) => /^(?:&|and |of )|(?:&| and| of|\bthe)$/.test(foldedText),
   ],
   shortened: [-1.5, ({ lastLine }) => lastLine.isShortened],
+  shortenedBetweenCells: [
+    -1,
+    ({ lastLine: { isShortened, segment, end } }) =>
+      isShortened && segment.row.foldedText[end] === '\t',
+  ],
+  wordsAfterSuffix: [-2, hasWordsAfterSuffix],
+  endsWithStreetWord: [
+    -1.2,
+    ({ lastLine: { keywords, end } }) =>
+      hasConcept(
+        keywords.filter((word) => word.end >= end - 1),
+        'street',
+      ),
+  ],
   trailingNumber: [-1, ({ text }) => /\s\d+$/.test(text)],
   comma: [-1, (name) => name.text.includes(',') && !hasLegalSuffix(name)],
   webEnding: [-2, ({ foldedText }) => /\. ?(?:com|net|org)\b/.test(foldedText)],
@@ -112,7 +132,9 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
     -2,
     ({ lines }) =>
       lines.length > 1 &&
-      lines.some((line) => hasConcept(line.keywords, 'title', 'metadata', 'greeting')),
+      lines.some((line) =>
+        hasConcept(line.keywords, 'title', 'metadata', 'greeting', 'deadline', 'slogan'),
+      ),
   ],
   wrappedFragment: [
     -1.5,

@@ -79,11 +79,12 @@ export function findAmounts(text: string, exponent: number): AmountToken[] {
       if (value <= MAX_AMOUNT_MINOR) tokens.push({ start, end, value, form, isNegative });
     }
   };
+  const splitAmount = exponent === 2 ? LOST_SEPARATOR.exec(groupedText) : null;
   for (const match of groupedText.matchAll(NUMBER)) {
+    if (splitAmount && match.index >= splitAmount.index && !splitAmount[0].includes('\t')) break;
     const fraction = match[2] ?? match[3] ?? match[4] ?? '';
     addTokens(match, readNumber(match[1] ?? '0', fraction, exponent));
   }
-  const splitAmount = exponent === 2 ? LOST_SEPARATOR.exec(groupedText) : null;
   if (splitAmount) {
     const value = Number(`${splitAmount[1]}${splitAmount[2]}`);
     addTokens(splitAmount, [{ value, form: 'repaired' }]);

@@ -56,7 +56,8 @@ function compactRow({ text, foldedText }: Row): CompactText {
 function isPlausibleSlip(printed: string, { key, concept }: Phrase, hasPrice: boolean): boolean {
   if (leven(printed, key) > key.length / 2.5) return false;
   if (key.length >= MIN_UNAMBIGUOUS_LENGTH || /^[a-z]+\d[a-z]*$/.test(printed)) return true;
-  return concept === 'tax' ? hasPrice || key.length > 3 : hasPrice && key.length > 3;
+  if (concept === 'tax') return hasPrice || key.length > 3;
+  return hasPrice && (key.length > 3 || concept === 'itemCount');
 }
 
 /** The phrases that start at `start` and have the shapes of the printed characters, longest first. */
@@ -105,8 +106,24 @@ function matchMisspelling(text: CompactText, start: number, minEnd: number): Phr
   return null;
 }
 
+/** Whether `match` takes its last letters from a longer phrase: AMT in `10:51AM T0TAL`. */
+function splitsNextPhrase(text: CompactText, { start, end }: PhraseMatch): boolean {
+  return [end - 1, end - 2].some(
+    (index) =>
+      index > start &&
+      text.boundaries.has(index) &&
+      matchShapes(text, index).some(
+        (next) => next.end - index > end - start && text.boundaries.has(next.end),
+      ),
+  );
+}
+
 function matchExactly(text: CompactText, start: number): PhraseMatch | null {
-  return matchShapes(text, start).find((match) => isComplete(text, match)) ?? null;
+  return (
+    matchShapes(text, start).find(
+      (match) => isComplete(text, match) && !splitsNextPhrase(text, match),
+    ) ?? null
+  );
 }
 
 function matchAt(text: CompactText, start: number): PhraseMatch | null {

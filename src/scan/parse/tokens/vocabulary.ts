@@ -32,7 +32,7 @@ const MISSPELLED_CONCEPTS = new Set<Concept>([
 
 /** Characters that OCR confuses share one shape. */
 const SHAPE_BY_CHARACTER = new Map(
-  ['li1t', 'o0', 's5', 'b8', 'uvw', 'nm'].flatMap((group) =>
+  ['li1t', 'o0q', 's5', 'b8', 'uvw', 'nm'].flatMap((group) =>
     [...group].map((character) => [character, group.charAt(0)] as const),
   ),
 );

@@ -33,6 +33,7 @@ export const french: WordList = {
     itemColumn: 'désignation, produit, prix, quantité, qté',
     greeting: 'bienvenue, merci, bonjour, à bientôt, au revoir, votre, vous',
     storeIntro: 'bienvenue chez, bienvenue au, bienvenue à, magasiné chez, visite chez',
+    storeOutro: 'vous remercie, vous souhaite, vous accueille',
     seller: 'vendeur, vendu par, fournisseur, émetteur',
     customer: `facturé à, facturer à, adresse de facturation, adresse de livraison, destinataire,
       acheteur, monsieur, madame`,

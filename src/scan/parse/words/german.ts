@@ -41,6 +41,7 @@ export const german: WordList = {
     greeting:
       'willkommen, herzlich, vielen dank, danke, auf wiedersehen, bitte, sehr geehrte, ihre',
     storeIntro: 'willkommen bei, willkommen im, einkauf bei, besuch bei, besuch im',
+    storeOutro: 'bedankt sich, sagt danke, dankt ihnen',
     seller: 'verkäufer, verkauft von, lieferant, rechnungssteller, kontoinhaber',
     customer: `käufer, kunde, empfänger, rechnungsempfänger, leistungsempfänger, rechnungsadresse,
       rechnungsanschrift, lieferadresse, lieferanschrift, warenempfänger, herr, herrn, frau`,

@@ -31,6 +31,7 @@ export const spanish: WordList = {
     itemColumn: 'descripción, concepto, precio, cantidad',
     greeting: 'bienvenido, bienvenidos, gracias',
     storeIntro: 'bienvenido a, bienvenidos a, por comprar en, su compra en',
+    storeOutro: 'le agradece, agradece su',
     seller: 'vendido por, proveedor, emisor',
     customer: 'cliente, facturar a, dirección de facturación, dirección de envío, receptor',
     thirdParty: 'banco',

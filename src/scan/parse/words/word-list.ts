@@ -38,6 +38,7 @@ type HeaderConcept =
   | 'itemColumn' // Description, Unit price
   | 'greeting'
   | 'storeIntro' // Comes just before the store's name: Welcome to
+  | 'storeOutro' // Comes just after it: thanks you
   | 'seller'
   | 'customer'
   | 'thirdParty' // Banks and makers of tills

@@ -4,6 +4,9 @@ import { getSamplePath } from '../fixtures/photos';
 import { readCsv, readPdf, readWorkbook, readZip } from '../readers/export-readers';
 import { test } from './support/fixtures';
 
+// Metro compiles the PDF and workbook libraries when they are first imported.
+test.use({ actionTimeout: 90_000 });
+
 async function openFromMenu(app, screenName) {
   await app.press('Menu');
   await app.press(screenName);

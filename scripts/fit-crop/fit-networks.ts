@@ -1,10 +1,10 @@
 import { isLineKept } from '../../bench/crop/kept-lines';
-import { mapQuad, type Quad } from '../../src/model/geometry';
-import { extractCandidateFeatures } from '../../src/scan/crop/candidate-features';
-import { proposeCandidates } from '../../src/scan/crop/candidates';
-import { collectEvidence, type MapNetworks } from '../../src/scan/crop/evidence';
+import { mapQuad } from '../../src/model/geometry';
+import { extractCandidateFeatures } from '../../src/scan/crop/outline/candidate-features';
+import { proposeCandidates } from '../../src/scan/crop/outline/candidates';
+import { collectEvidence, type MapNetworks } from '../../src/scan/crop/maps/evidence';
 import { CELL_SIDE, type Plane } from '../../src/scan/crop/grid';
-import { measurePhoto } from '../../src/scan/crop/measure-photo';
+import { measurePhoto } from '../../src/scan/crop/measure/measure-photo';
 import {
   computeSigmoid,
   computeSoftmax,
@@ -14,9 +14,9 @@ import {
 import {
   extractAppearanceFeatures,
   extractContextFeatures,
-} from '../../src/scan/crop/paper-features';
+} from '../../src/scan/crop/maps/paper-features';
 import { clipPolygon, getImageCorners, measureOverlap } from '../../src/scan/crop/polygon';
-import { extractTextFeatures } from '../../src/scan/crop/text-features';
+import { extractTextFeatures } from '../../src/scan/crop/maps/text-features';
 import type { Random } from './random';
 import type { Scene } from './scenes';
 import { trainNetwork, type Example } from './train-network';

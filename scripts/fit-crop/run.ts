@@ -27,7 +27,7 @@ async function fitWeights(filePaths: string[]): Promise<void> {
   const random = createRandom(SEED);
   console.log(`Generating ${SCENE_COUNT} scenes from ${sources.length} images`);
   const scenes = generateScenes(random, sources, SCENE_COUNT);
-  console.log('Fitting the paper map');
+  console.log('Fitting the text and paper maps');
   const mapNetworks = fitMapNetworks(random, scenes);
   console.log('Fitting the ranking');
   const ranking = fitRankingNetwork(random, scenes, mapNetworks);

@@ -5,10 +5,10 @@ import {
   type Frame,
   type Quad,
 } from '../../model/geometry';
-import { proposeCandidates, type Candidate } from './candidates';
-import { POOLING_BIAS } from './cells';
-import { chooseCandidate } from './choose-candidate';
-import { collectEvidence } from './evidence';
+import { proposeCandidates, type Candidate } from './outline/candidates';
+import { POOLING_BIAS } from './measure/cells';
+import { chooseCandidate } from './outline/choose-candidate';
+import { collectEvidence } from './maps/evidence';
 import { fitInPhoto } from './fit-in-photo';
 import { WHOLE_REGION, type Pixels } from './grid';
 import { expandAroundPrint } from './keep-print';

@@ -1,5 +1,5 @@
 import type { Quad } from '../../model/geometry';
-import type { Evidence } from './evidence';
+import type { Evidence } from './maps/evidence';
 import { BLOCK_SIDE } from './grid';
 import { getSideLengths, getSides, interpolatePoints, intersectSides } from './polygon';
 

@@ -18,7 +18,7 @@ export interface Line {
 
 export type Polygon = readonly Point[];
 
-export function createLine(from: Point, to: Point): Line {
+function createLine(from: Point, to: Point): Line {
   const length = Math.hypot(to.x - from.x, to.y - from.y) || 1;
   const normalX = (from.y - to.y) / length;
   const normalY = (to.x - from.x) / length;

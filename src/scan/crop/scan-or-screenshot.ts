@@ -1,7 +1,7 @@
 import type { Quad } from '../../model/geometry';
-import { LOG_LEVELS } from './cells';
+import { LOG_LEVELS } from './measure/cells';
 import { BLOCK_SIDE, PIXELS_PER_BLOCK, type Pixels } from './grid';
-import type { Blocks } from './measure-photo';
+import type { Blocks } from './measure/measure-photo';
 import { getSides, getSignedDistance } from './polygon';
 
 /** Sensor noise and shading keep any one level of a photographed surface below this share. */

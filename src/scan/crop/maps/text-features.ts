@@ -1,5 +1,5 @@
-import { blurPlane, type Plane } from './grid';
-import type { Blocks } from './measure-photo';
+import { blurPlane, type Plane } from '../grid';
+import type { Blocks } from '../measure/measure-photo';
 
 /**
  * The text map's inputs. Text is strong ink between blank cells on a smooth surface, unlike fabric

@@ -1,12 +1,12 @@
-import type { Quad } from '../../model/geometry';
+import type { Quad } from '../../../model/geometry';
 import { findBestCycles, listTurns, type GetPrefixScore, type Turn } from './cycles';
 import { findEdgeLines } from './edge-lines';
 import { findEdgePoints } from './edge-points';
-import type { Evidence } from './evidence';
-import { sumPlane } from './grid';
+import type { Evidence } from '../maps/evidence';
+import { sumPlane } from '../grid';
 import { createInteriorMeter, type Interior } from './interior';
 import { profileLines, type LineProfile } from './line-profiles';
-import { intersectSides } from './polygon';
+import { intersectSides } from '../polygon';
 
 /** The part of a line between two indices of its prefix sums. */
 export interface Segment {

@@ -1,6 +1,6 @@
-import type { Pixels, Plane } from './grid';
-import { measurePhoto, type Measurements } from './measure-photo';
-import { predictProbabilities, type Network } from './network';
+import type { Pixels, Plane } from '../grid';
+import { measurePhoto, type Measurements } from '../measure/measure-photo';
+import { predictProbabilities, type Network } from '../network';
 import { extractAppearanceFeatures, extractContextFeatures } from './paper-features';
 import { extractTextFeatures } from './text-features';
 
@@ -24,13 +24,13 @@ export function collectEvidence(pixels: Pixels, networks: MapNetworks): Evidence
   const measurements = measurePhoto(pixels);
   const { blocks } = measurements;
   const text = predictProbabilities(networks.text, extractTextFeatures(blocks));
-  const roughPaper = predictProbabilities(
+  const firstEstimate = predictProbabilities(
     networks.appearance,
     extractAppearanceFeatures(blocks, text),
   );
   const paper = predictProbabilities(
     networks.context,
-    extractContextFeatures(blocks, text, roughPaper),
+    extractContextFeatures(blocks, text, firstEstimate),
   );
   const print = paper.map((probability, index) => probability * text[index]!);
   return { ...measurements, text, paper, print };

@@ -1,8 +1,8 @@
 import { extractCandidateFeatures } from './candidate-features';
 import type { Candidate } from './candidates';
-import type { Evidence } from './evidence';
-import { computeSoftmax, evaluateNetwork, type Network } from './network';
-import { clipPolygon, getImageCorners, measureOverlap, type Polygon } from './polygon';
+import type { Evidence } from '../maps/evidence';
+import { computeSoftmax, evaluateNetwork, type Network } from '../network';
+import { clipPolygon, getImageCorners, measureOverlap, type Polygon } from '../polygon';
 
 /** Whatever its rank, no crop may leave out more. The whole photo always qualifies. */
 const MAX_LOST_TEXT_SHARE = 0.03;

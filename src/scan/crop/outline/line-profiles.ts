@@ -1,8 +1,8 @@
-import type { Point } from '../../model/geometry';
-import type { Evidence } from './evidence';
-import { BLOCK_SIDE, type Plane } from './grid';
+import type { Point } from '../../../model/geometry';
+import type { Evidence } from '../maps/evidence';
+import { BLOCK_SIDE, type Plane } from '../grid';
 import { createRowIntegral } from './interior';
-import { getImageCorners, getSides, type Line } from './polygon';
+import { getImageCorners, getSides, type Line } from '../polygon';
 
 const MEASURES = [
   'visibleLength',
@@ -34,17 +34,29 @@ export interface LineProfile extends Line {
   sums: PrefixSums;
 }
 
+// Distances are in cells. Colours and maps are read at these distances on each side of the line.
 const SAMPLE_SPACING = 2;
 const COLOR_DISTANCE = 1.5;
 const REGION_DISTANCE = 3.5;
+/** Relative to the photo's diagonal, since a corner may lie outside the photo. */
+const PROFILE_LENGTH = 1.4;
+// The inputs at which the saturating measures reach 0.5.
 const HALF_EDGE_MAGNITUDE = 0.04;
+const HALF_COLOR_STEP = 0.2;
+
+function accumulateInPlace(plane: Plane): void {
+  for (let index = 0, sum = 0, count = plane.length; index < count; index++) {
+    sum += plane[index]!;
+    plane[index] = sum;
+  }
+}
 
 function createProfiler({ cells, gradients, blocks, text, paper, print }: Evidence) {
   const { width, height, lightness, redness, yellowness } = cells;
   const { xComponents, yComponents, magnitudes } = gradients;
   const integratePaper = createRowIntegral(paper, blocks);
   const integratePrint = createRowIntegral(print, blocks);
-  const sampleCount = Math.ceil((1.4 * Math.hypot(width, height)) / SAMPLE_SPACING);
+  const sampleCount = Math.ceil((PROFILE_LENGTH * Math.hypot(width, height)) / SAMPLE_SPACING);
 
   /** The index of the nearest square of `side` cells that is in the photo. */
   const getIndex = (x: number, y: number, side: number) => {
@@ -101,14 +113,11 @@ function createProfiler({ cells, gradients, blocks, text, paper, print }: Eviden
         yellowness[inner]! - yellowness[outer]!,
       );
       sums.edge[index] = (cosine ** 4 * magnitude) / (magnitude + HALF_EDGE_MAGNITUDE);
-      sums.lightnessStep[index] = lightnessStep / (Math.abs(lightnessStep) + 0.2);
-      sums.hueStep[index] = hueStep / (hueStep + 0.2);
+      sums.lightnessStep[index] = lightnessStep / (Math.abs(lightnessStep) + HALF_COLOR_STEP);
+      sums.hueStep[index] = hueStep / (hueStep + HALF_COLOR_STEP);
       sums.crossedInk[index] = cells.ink[cell]!;
     }
-    for (const plane of Object.values(sums)) {
-      for (let index = 1, sum = 0; index <= sampleCount; index++)
-        plane[index] = sum += plane[index]!;
-    }
+    Object.values(sums).forEach(accumulateInPlace);
     return { normalX, normalY, offset, isBorder, direction: 1, originIndex, sampleCount, sums };
   };
 }

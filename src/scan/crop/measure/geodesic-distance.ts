@@ -1,6 +1,6 @@
-import type { Size } from '../../model/geometry';
+import type { Size } from '../../../model/geometry';
 import type { ColorPlanes } from './cells';
-import type { Plane } from './grid';
+import type { Plane } from '../grid';
 
 /** The colour change and the thin lines crossed from each position to its left and upper neighbours. */
 export interface StepCosts extends Size {

@@ -1,6 +1,6 @@
-import type { Evidence } from './evidence';
+import type { Evidence } from '../maps/evidence';
 import type { WeightedPoint } from './fit-line';
-import { BLOCK_SIDE, blurPlane } from './grid';
+import { BLOCK_SIDE, blurPlane } from '../grid';
 
 export interface EdgePoint extends WeightedPoint {
   normalX: number;
@@ -8,20 +8,21 @@ export interface EdgePoint extends WeightedPoint {
 }
 
 const MIN_MAGNITUDE = 0.02;
-const HALF_WEIGHT_MAGNITUDE = 0.08;
+const NOISE_MAGNITUDE = 0.012;
+const HALF_WEIGHT_MAGNITUDE = 0.07;
 const MIN_WEIGHT = 0.04;
 const MAX_POINT_COUNT = 900;
 
 /** About 1 where half of the surroundings is paper; less within the paper, and among text. */
 function computeRelevance(paperShare: number, text: number): number {
-  return (2 * Math.sqrt(paperShare) * (1.25 - paperShare)) / (1 + 2 * text);
+  return (2 * Math.sqrt(paperShare) * (1.4 - paperShare)) / (1 + 2 * text);
 }
 
 /** Returns the cells on a ridge of the gradient, weighted up near the paper map's boundary. */
 export function findEdgePoints({ gradients, blocks, paper, text }: Evidence): EdgePoint[] {
   const { width, height, magnitudes, xComponents, yComponents } = gradients;
   const relevances = blurPlane(paper, blocks, 1).map((share, index) =>
-    computeRelevance(share, text[index]!),
+    computeRelevance(share, text[index]! * (1 - blocks.coherence[index]!)),
   );
   const points: EdgePoint[] = [];
   for (let y = 1; y < height - 1; y++) {
@@ -36,7 +37,8 @@ export function findEdgePoints({ gradients, blocks, paper, text }: Evidence): Ed
       const after = magnitudes[index + stride]!;
       if (magnitude <= before || magnitude < after) continue;
       const relevance = relevances[blockRowOffset + Math.floor(x / BLOCK_SIDE)]!;
-      const weight = (relevance * magnitude) / (magnitude + HALF_WEIGHT_MAGNITUDE);
+      const excess = magnitude - NOISE_MAGNITUDE;
+      const weight = (relevance * excess) / (excess + HALF_WEIGHT_MAGNITUDE);
       if (weight < MIN_WEIGHT) continue;
       // The vertex of the parabola through the three magnitudes.
       const shift = (after - before) / (2 * (2 * magnitude - before - after));

@@ -1,5 +1,5 @@
-import type { Size } from '../../model/geometry';
-import { CELL_SIDE, type Pixels, type Plane } from './grid';
+import type { Size } from '../../../model/geometry';
+import { CELL_SIDE, type Pixels, type Plane } from '../grid';
 
 /** Colours are logarithmic, so that a shadow shifts lightness and leaves the other two alone. */
 export interface ColorPlanes extends Size {

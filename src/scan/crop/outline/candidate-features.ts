@@ -1,7 +1,7 @@
 import type { Candidate, Segment } from './candidates';
-import type { Plane } from './grid';
+import type { Plane } from '../grid';
 import type { Interior } from './interior';
-import type { Measure } from './line-profiles';
+import type { LineProfile, Measure } from './line-profiles';
 
 const SIDE_MEASURES: Measure[] = [
   'edge',
@@ -13,7 +13,7 @@ const SIDE_MEASURES: Measure[] = [
   'outerText',
   'crossedInk',
 ];
-const OVERRUN_SAMPLES = 5;
+const OVERRUN_SAMPLES = 3;
 
 function sumAlong({ profile, startIndex, endIndex }: Segment, measure: Measure): number {
   const sums = profile.sums[measure];
@@ -24,15 +24,25 @@ function averageAlong(side: Segment, measure: Measure): number {
   return sumAlong(side, measure) / (sumAlong(side, 'visibleLength') || 1);
 }
 
-/** How strongly the edge continues past the side's ends, as it does past a fold or a shadow. */
-function measureOverrun({ profile, startIndex, endIndex }: Segment): number {
-  const getSum = (index: number) =>
-    profile.sums.edge[Math.min(profile.sampleCount, Math.max(0, index))]!;
-  const low = Math.min(startIndex, endIndex) - 1;
-  const high = Math.max(startIndex, endIndex) + 1;
-  const before = getSum(low) - getSum(low - OVERRUN_SAMPLES);
-  const after = getSum(high + OVERRUN_SAMPLES) - getSum(high);
-  return Math.max(before, after) / OVERRUN_SAMPLES;
+/** The mean strength of the line's edge just past `sampleIndex`, in the direction of `step`. */
+function measureOverrun(profile: LineProfile, sampleIndex: number, step: number): number {
+  const getSum = (distance: number) =>
+    profile.sums.edge[Math.min(profile.sampleCount, Math.max(0, sampleIndex + step * distance))]!;
+  return Math.abs(getSum(1 + OVERRUN_SAMPLES) - getSum(1)) / OVERRUN_SAMPLES;
+}
+
+/** Edges end at a true corner. They run on past a fold, a shadow or a printed banner. */
+function describeOverruns(sides: Segment[]): number[] {
+  const beforeStart = sides.map(({ profile, startIndex }) =>
+    measureOverrun(profile, startIndex, -profile.direction),
+  );
+  const afterEnd = sides.map(({ profile, endIndex }) =>
+    measureOverrun(profile, endIndex, profile.direction),
+  );
+  const pastBothEnds = sides.map((_, index) =>
+    Math.min(afterEnd[(index + 3) % 4]!, beforeStart[(index + 1) % 4]!),
+  );
+  return [...summarizeSides([...beforeStart, ...afterEnd]), ...summarizeSides(pastBothEnds)];
 }
 
 /** The sum, minimum and maximum, which don't depend on the order of the sides. */
@@ -66,7 +76,7 @@ function describeSides(sides: Segment[]): number[] {
     borders.length,
     Number(edges.length === 0),
     ...summarizeSides(borders.map((side) => 1 - averageAlong(side, 'innerPaper'))),
-    ...summarizeSides(edges.map(measureOverrun)),
+    ...describeOverruns(sides),
     ...SIDE_MEASURES.flatMap((measure) =>
       summarizeSides(edges.map((side) => averageAlong(side, measure))),
     ),

@@ -1,6 +1,6 @@
-import type { Size } from '../../model/geometry';
+import type { Size } from '../../../model/geometry';
 import type { ColorPlanes } from './cells';
-import type { Plane } from './grid';
+import type { Plane } from '../grid';
 
 /** For each cell, the Sobel gradient of the colour plane that changes most there. */
 export interface Gradients extends Size {

@@ -1,6 +1,6 @@
 import type { Cells } from './cells';
 import type { Gradients } from './gradients';
-import { BLOCK_SIDE, CELL_SIDE, type Pixels, type Plane } from './grid';
+import { BLOCK_SIDE, CELL_SIDE, type Pixels, type Plane } from '../grid';
 
 /** For each block, how its ink is oriented. Letters run every way; a seam or a rule runs one way. */
 export interface Strokes {

@@ -1,6 +1,6 @@
-import { computeGeodesicDistances } from './geodesic-distance';
-import { blurPlane, computeWeightedMean, type Plane } from './grid';
-import type { Blocks } from './measure-photo';
+import { computeGeodesicDistances } from '../measure/geodesic-distance';
+import { blurPlane, computeWeightedMean, type Plane } from '../grid';
+import type { Blocks } from '../measure/measure-photo';
 
 const NEAR_RADIUS = 2;
 const FAR_RADIUS = 6;
@@ -38,7 +38,7 @@ function compareWithSeeds(blocks: Blocks, seedWeights: Plane): Plane[] {
   ];
 }
 
-/** The first pass's inputs: what each block and its surroundings look like. */
+/** The first estimate's inputs: what each block and its surroundings look like. */
 export function extractAppearanceFeatures(blocks: Blocks, text: Plane): Plane[] {
   const { lightness, redness, yellowness, roughness } = blocks;
   const centrality = computeCentrality(blocks);
@@ -80,7 +80,7 @@ function measureEnclosure({ width, height }: Blocks, plane: Plane): Plane {
   return enclosure;
 }
 
-/** The second pass's inputs: how each block relates to the `paper` that the first pass found. */
+/** The final estimate's inputs: how each block relates to `paper`, the first estimate. */
 export function extractContextFeatures(blocks: Blocks, text: Plane, paper: Plane): Plane[] {
   const nearPaper = blurPlane(paper, blocks, NEAR_RADIUS);
   const print = paper.map((value, index) => value * text[index]!);

@@ -1,7 +1,7 @@
 import { measureCells, type Cells, type ColorPlanes } from './cells';
 import { computeStepCosts, type StepCosts } from './geodesic-distance';
 import { computeGradients, type Gradients } from './gradients';
-import { averageBlocks, BLOCK_SIDE, findBlockExtremes, type Pixels, type Plane } from './grid';
+import { averageBlocks, BLOCK_SIDE, findBlockExtremes, type Pixels, type Plane } from '../grid';
 import { addThinLines, measureStrokes, type Strokes } from './strokes';
 
 /** The photo at the paper map's resolution. */

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { renderSampleReceipts } from '../../../scripts/draw-assets/sample-receipts';
 import {
   createPrintedPage,
   getValues,
@@ -63,6 +64,26 @@ function readPlainLines(texts) {
 
 test('no pages are unreadable', () => {
   expect(isUnreadable(parseReceipt([], PARSE_CONTEXT).reading)).toBe(true);
+});
+
+test.each([
+  ['hardware', 'OAK HARDWARE', '2026-03-14', 4250, 350, 'USD'],
+  ['cafe', 'Heron Lane Cafe', '2026-06-22', 1620, 270, 'GBP'],
+  ['stationery', 'Papierhaus Linde', '2026-09-17', 6286, 1004, 'EUR'],
+  ['fuel', 'NORTH BEND FUEL', '2026-11-05', 7140, 380, 'CAD'],
+])('the text of the %s sample is read', (sampleName, store, date, total, tax, currency) => {
+  const { html } = renderSampleReceipts().find(({ name }) => name === sampleName);
+  const text = html
+    .replaceAll('</span>', '  ')
+    .replaceAll('</div>', '\n')
+    .replace(/<[^>]*>/g, '');
+  expect(getValues(readPlainLines(text.split('\n')))).toEqual({
+    store,
+    date,
+    total,
+    tax,
+    currency,
+  });
 });
 
 test('whole rows without frames are read', () => {

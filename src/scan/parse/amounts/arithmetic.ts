@@ -56,9 +56,13 @@ export function isAfterRounding(total: number, ledger: Ledger): boolean {
   return getPositiveValues(ledger, ...SUM_ROLES).some((sum) => isRoundingOf(total, sum, ledger));
 }
 
-/** Whether an amount with one of `roles` is `value` after cash rounding. */
+/** Whether a later amount with one of `roles` is `value` after cash rounding. */
 export function isRoundedTo(value: number, ledger: Ledger, roles: Role[]): boolean {
-  return getPositiveValues(ledger, ...roles).some((total) => isRoundingOf(total, value, ledger));
+  const rowIndex = ledger.amountsByValue.get(value)?.[0]?.row.index ?? 0;
+  return getAmounts(ledger, ...roles).some(
+    (later) =>
+      later.value > 0 && later.row.index > rowIndex && isRoundingOf(later.value, value, ledger),
+  );
 }
 
 /** What a tip, a fee or a discount adds to the total. */

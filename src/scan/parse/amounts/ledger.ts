@@ -16,6 +16,7 @@ export interface Ledger {
   rates: number[];
   /** False when the receipt writes its amounts without decimals. */
   usesDecimals: boolean;
+  /** True when a rounding line is printed, and its amount is not 0.00. */
   mentionsRounding: boolean;
 }
 
@@ -57,7 +58,9 @@ export function buildLedger(rows: TokenRow[], currency: string): Ledger {
     amountsByRole: groupAmounts(plausibleAmounts, ({ role }) => role),
     rates: [...new Set(rates)].slice(-MAX_AMOUNTS_PER_ROLE),
     usesDecimals,
-    mentionsRounding: rows.some(({ keywords }) => hasConcept(keywords, 'rounding')),
+    mentionsRounding: rows.some(
+      ({ keywords, amounts }) => hasConcept(keywords, 'rounding') && amounts.at(-1)?.value !== 0,
+    ),
   };
 }
 

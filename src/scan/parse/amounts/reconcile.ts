@@ -76,8 +76,12 @@ const findTaxedEvidence = defineFeatures<Subject>('pair', {
   ],
   totalIsBeforeTax: [
     -3,
-    ({ total, tax, ledger }) =>
-      isPrintedAs(ledger, total + tax, ...TOTAL_ROLES, ...PAYMENT_ROLES, 'gross'),
+    ({ total, tax, extraSums, ledger }) =>
+      extraSums.some(
+        (extra) =>
+          tax + extra > 0 &&
+          isPrintedAs(ledger, total + tax + extra, ...TOTAL_ROLES, ...PAYMENT_ROLES, 'gross'),
+      ),
   ],
   highTaxShare: [-3, ({ total, tax }) => tax > total * 0.22],
   impossibleTaxShare: [-4, ({ total, tax }) => tax > total * 0.45],

@@ -72,6 +72,6 @@ export function classifyLabel(label: Keyword[]): Role {
   if (has('rounding')) return isTotal ? 'finalTotal' : 'rounding';
   if (has('discount')) return has('subtotal') ? 'subtotal' : 'discount';
   if (has('tip')) return 'tip';
-  if (has('net') && !has('due')) return isTotal || has('amount') ? 'netTotal' : 'net';
+  if (has('net') && !has('due')) return 'netTotal';
   return PLAIN_ROLES.find(([concept]) => has(concept))?.[1] ?? 'unlabelled';
 }

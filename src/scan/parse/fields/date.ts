@@ -1,7 +1,7 @@
 import { getYear, type Day } from '../../../model/day';
 import type { FieldReading } from '../../../model/reading';
 import { countLetters } from '../layout/normalize-text';
-import { createSourceLine, getHorizontalGap } from '../layout/row';
+import { createSourceLine } from '../layout/row';
 import type { ParseContext } from '../parse-context';
 import { defineFeatures, selectStrongest } from '../scoring/evidence';
 import {
@@ -11,9 +11,9 @@ import {
   type Proposal,
   type Thresholds,
 } from '../scoring/rank-proposals';
-import { hasConcept, selectKeywords, type Keyword } from '../tokens/keywords';
+import { hasConcept, type Keyword } from '../tokens/keywords';
 import { getPrices, type TokenRow } from '../tokens/tokenize-rows';
-import type { Concept } from '../words/word-list';
+import { findDateLabel } from './date-label';
 import { resolveDates, type PrintedDate } from './date-order';
 
 export interface DateProposal extends Proposal<Day> {
@@ -31,29 +31,6 @@ interface Subject extends PrintedDate {
 const THRESHOLDS: Thresholds = { fill: 0.1, trust: 0.72 };
 /** Bounds the work on a long statement, whose own date is on its first page. */
 const MAX_DATE_COUNT = 60;
-const LABEL_CONCEPTS: Concept[] = ['date', 'issueDate', 'relatedDate', 'deadline'];
-
-/** The keywords before the date in its cell, else in the cell to its left, else in the cell above. */
-function findLabel({ token, row }: PrintedDate, rows: TokenRow[]): Keyword[] {
-  const previousDateEnd = row.dates.findLast(({ end }) => end <= token.start)?.end ?? 0;
-  const labelsBefore = row.cells
-    .filter(({ start }) => start <= token.start)
-    .slice(-3)
-    .reverse()
-    .map((cell) =>
-      selectKeywords(row, { start: Math.max(cell.start, previousDateEnd), end: token.start }),
-    );
-  const rowAbove = rows[row.index - 1];
-  const labelsAbove =
-    rowAbove?.dates.length === 0
-      ? rowAbove.cells
-          .filter((cell) => getHorizontalGap(row, token, rowAbove, cell) < 0)
-          .map((cell) => selectKeywords(rowAbove, cell))
-      : [];
-  const isTableRow = rowAbove !== undefined && hasConcept(rowAbove.keywords, 'itemColumn');
-  const labels = [...labelsBefore, ...(row.hasTime || isTableRow ? [] : labelsAbove)];
-  return labels.find((label) => hasConcept(label, ...LABEL_CONCEPTS)) ?? [];
-}
 
 function countCellLetters({ row, token }: Subject): number {
   const cell = row.cells.findLast(({ start }) => start <= token.start);
@@ -107,7 +84,7 @@ const findEvidence = defineFeatures<Subject>('date', {
     ({ label }) => hasConcept(label, 'deadline') && !hasConcept(label, 'issueDate'),
   ],
   besideTitle: [1, ({ row }) => hasConcept(row.keywords, 'title')],
-  besideTime: [2, ({ row }) => row.hasTime],
+  besideTime: [2, ({ row, label }) => row.hasTime && !hasConcept(label, 'relatedDate')],
   nearTime: [
     1,
     ({ row, rows }) => !row.hasTime && [-1, 1].some((step) => rows[row.index + step]?.hasTime),
@@ -144,7 +121,7 @@ export function proposeDates(rows: TokenRow[], context: ParseContext): DatePropo
   const proposals = dates.map((date) => ({
     date,
     candidate: { value: date.day, source: createSourceLine(date.row) },
-    evidence: findEvidence({ ...date, label: findLabel(date, rows), rows, dates, context }),
+    evidence: findEvidence({ ...date, label: findDateLabel(date, rows), rows, dates, context }),
   }));
   const bestProposals = [...new Set(dates.map(({ day }) => day))].flatMap((day) =>
     selectStrongest(

@@ -1,3 +1,4 @@
+import leven from 'leven';
 import type { Candidate, FieldReading } from '../../../model/reading';
 import { createTextKey } from '../layout/normalize-text';
 import { createSourceLine } from '../layout/row';
@@ -6,6 +7,7 @@ import {
   proposeAbsence,
   rankProposals,
   type Proposal,
+  type RankedCandidate,
   type Thresholds,
 } from '../scoring/rank-proposals';
 import { extractName, shortenName } from '../store/extract-name';
@@ -36,6 +38,8 @@ import type { TokenRow } from '../tokens/tokenize-rows';
 
 const THRESHOLDS: Thresholds = { fill: 0.03, trust: 0.5 };
 const MAX_BOILERPLATE_SHARE = 0.6;
+const MAX_MISREAD_SHARE = 0.15;
+const SHORTLIST_LENGTH = 10;
 const HEADER_ROW_COUNT = 14;
 /** A long document names its sender on its first page or at its end. */
 const LEADING_ROW_COUNT = 120;
@@ -114,6 +118,22 @@ export function proposeStores(rows: TokenRow[]): Proposal<string>[] {
   ];
 }
 
+/** Whether two readings differ only by a few misread letters. */
+function isSameName(keyA: string, keyB: string): boolean {
+  return leven(keyA, keyB) <= Math.max(keyA.length, keyB.length) * MAX_MISREAD_SHARE;
+}
+
+/** Readings of one name support each other, however OCR spelled them. */
 export function chooseStore(proposals: Proposal<string>[]): FieldReading<string> | null {
-  return createFieldReading(rankProposals(proposals, createTextKey), THRESHOLDS);
+  const names: RankedCandidate<string>[] = [];
+  for (const candidate of rankProposals(proposals, createTextKey).slice(0, SHORTLIST_LENGTH)) {
+    const key = createTextKey(candidate.value);
+    const likelier = names.find(({ value }) => isSameName(createTextKey(value), key));
+    if (likelier) likelier.probability += candidate.probability;
+    else names.push(candidate);
+  }
+  return createFieldReading(
+    names.sort((a, b) => b.probability - a.probability),
+    THRESHOLDS,
+  );
 }

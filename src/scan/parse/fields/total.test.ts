@@ -72,6 +72,9 @@ test.each([
     'Total incl. GST  10.62 / Rounding  -0.02 / To be paid  10.60 / GST  Net  Tax  Total / 6%  10.02  0.60  10.62 / Total  10.02  0.60  10.62',
     1060,
   ],
+  ['an abbreviated "including"', 'Amount  100.00 / GST  10.00 / Amount inc GST  110.00', 11000],
+  ['a day and month before it', 'Montant HT  24.99 / À payer le 5 juillet  29.99', 2999],
+  ['dropped trailing zeros', 'Subtotal  1400 / Tax  115.5 / Total  1515.5', 151550],
   ['a total before tax', 'Total  100.00 / VAT 20%  20.00 / Amount payable  120.00', 12000],
   [
     'an illegible label',

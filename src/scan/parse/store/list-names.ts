@@ -25,6 +25,7 @@ const NAME_CONCEPTS: Concept[] = [
   'street',
   'country',
   'slogan',
+  'contact',
   'discount',
   'net',
 ];

@@ -102,7 +102,7 @@ function isMisspelled(subject: NameOnPage): boolean {
 export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
   afterIntro: [4, ({ name }) => followsIntro(name.firstLine)],
   beforeOutro: [3.5, ({ name }) => precedesOutro(name.lastLine)],
-  town: [-2.5, isTown],
+  town: [-3.2, isTown],
   misspelled: [-2, isMisspelled],
   resemblesIntroduced: [
     1,
@@ -128,7 +128,7 @@ export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
       findMentions(subject, subject.name.key).length > countMentions(subject, subject.name.key),
   ],
   endsWithPlace: [
-    -1.5,
+    -2.5,
     (subject) =>
       subject.name.lines.length > 1 &&
       findMentions(subject, createTextKey(subject.name.lastLine.text)).some(

@@ -117,7 +117,7 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
         'street',
       ),
   ],
-  trailingNumber: [-1, ({ text }) => /\s\d+$/.test(text)],
+  trailingNumber: [-0.3, ({ text }) => /\s\d+$/.test(text)],
   comma: [-1, (name) => name.text.includes(',') && !hasLegalSuffix(name)],
   webEnding: [-2, ({ foldedText }) => /\. ?(?:com|net|org)\b/.test(foldedText)],
   possessive: [1, ({ foldedText }) => /[a-z] ?' ?s\b/.test(foldedText)],
@@ -139,6 +139,11 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
   wrappedFragment: [
     -1.5,
     ({ lines }) => lines.length > 1 && lines.some(({ text }) => /^[a-z]|^.{0,2}$/.test(text)),
+  ],
+  wrappedBeforeOwnName: [
+    -0.8,
+    ({ lines, lastLine }) =>
+      lines.length > 1 && lastLine.text.includes(' ') && !isGenericLine(lastLine),
   ],
   wrapped: [-1, ({ lines }) => lines.length - 1],
   wrappedUnevenly: [-1, hasUnevenLines],

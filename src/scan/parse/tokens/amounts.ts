@@ -2,8 +2,8 @@ import { MAX_AMOUNT_MINOR } from '../../../model/money';
 import type { Span } from '../layout/row';
 
 /**
- * `exact` has the currency's decimals and `whole` has none. `repaired` assumes an OCR slip, such as
- * a lost decimal point, so it needs support from the receipt's arithmetic.
+ * `exact` has the currency's decimals and `whole` has fewer or none. `repaired` assumes an OCR slip,
+ * such as a lost decimal point, so it needs support from the receipt's arithmetic.
  */
 type AmountForm = 'exact' | 'whole' | 'repaired';
 
@@ -54,7 +54,8 @@ function readNumber(whole: string, fraction: string, exponent: number): AmountRe
   if (hasExcessDigits && fractionDigits.length !== 3) return [];
   const value = toMinorUnits(whole.replace(/\D/g, ''), fractionDigits, exponent);
   const isExact = fractionDigits.length === 2 || fractionDigits.length === exponent;
-  return [{ value, form: isExact ? 'exact' : 'repaired' }];
+  if (isExact) return [{ value, form: 'exact' }];
+  return [{ value, form: fractionDigits.length < exponent ? 'whole' : 'repaired' }];
 }
 
 function isNegativeAmount(before: string, after: string): boolean {

@@ -65,7 +65,10 @@ const DATE_PATTERNS = [
   ),
   definePattern(`(?<!\\d)(${FULL_YEAR})${GAP}${MONTH_NAME}${GAP}${PART}${END}`, ['ymd']),
   definePattern(`(?<![\\d:])${PART}${GAP}${MONTH_NAME}${GAP}(\\d\\d)${END}(?!['.,/]\\d)`, ['dmy']),
-  definePattern(`(?<![a-z])${MONTH_NAME}${GAP}${PART}[\\s.,'"/-]{1,3}(\\d\\d)${END}`, ['mdy']),
+  definePattern(
+    `(?<![a-z])${MONTH_NAME}${GAP}${PART}(?![.,]\\d\\d(?!\\s?${TIME}))[\\s.,'"/-]{1,3}(\\d\\d)${END}`,
+    ['mdy'],
+  ),
   definePattern(`(?<!\\d)${PART}${GAP}${MONTH_NAME}${GAP}(\\d\\d)(?![:.,]\\d)`, ['dmy'], true),
   definePattern(
     `(?<![a-z])${MONTH_NAME}[ .]?(\\d\\d)\\W?(\\d\\d)${END}(?<!${FULL_YEAR})`,

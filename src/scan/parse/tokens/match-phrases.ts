@@ -81,8 +81,11 @@ function matchShapes(text: CompactText, start: number): PhraseMatch[] {
 
 /** Whether `match` is a whole word, starts a compound, or is glued to another phrase: TOTALDUE. */
 function isComplete(text: CompactText, { start, end, isApproximate }: PhraseMatch): boolean {
-  if (text.boundaries.has(end) || end - start >= MIN_PREFIX_LENGTH) return true;
-  if (isApproximate || end - start < 3) return false;
+  if (text.boundaries.has(end)) return true;
+  // TOTAL IN must not take the first letters of the next word in `Total inc GST`.
+  const endsAtWordStart = text.boundaries.has(end - 1) || text.boundaries.has(end - 2);
+  if (isApproximate || endsAtWordStart) return false;
+  if (end - start >= MIN_PREFIX_LENGTH) return true;
   return matchShapes(text, end).some(
     (next) => !next.isApproximate && next.end - end >= 3 && text.boundaries.has(next.end),
   );

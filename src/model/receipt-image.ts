@@ -7,6 +7,12 @@ const MIN_LEGIBLE_WIDTH = 400;
 
 export const WHOLE_PHOTO_CORNERS = getFrameCorners({ left: 0, top: 0, width: 1, height: 1 });
 
+export function isWholePhoto(corners: Quad): boolean {
+  return WHOLE_PHOTO_CORNERS.every(
+    ({ x, y }, index) => corners[index]?.x === x && corners[index].y === y,
+  );
+}
+
 /** How a page was cut from its photo. */
 export interface PageCrop {
   /** In fractions of the upright photo's width and height. */

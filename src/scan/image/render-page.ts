@@ -1,7 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import pLimit from 'p-limit';
 import { limitLongSide, type Size } from '../../model/geometry';
-import { STORED_MAX_SIDE, WHOLE_PHOTO_CORNERS, type PageCrop } from '../../model/receipt-image';
+import {
+  isWholePhoto,
+  STORED_MAX_SIDE,
+  WHOLE_PHOTO_CORNERS,
+  type PageCrop,
+} from '../../model/receipt-image';
 import type { SkiaApi } from '../../ports/skia';
 import { addCropMargin } from '../crop/crop-margin';
 import { detectReceiptCorners } from '../crop/detect-corners';
@@ -54,14 +59,23 @@ function encodeScaledImage(skia: SkiaApi, image: SkImage, size: Size): EncodedIm
   );
 }
 
+function isIdentityCrop(photo: SkImage, { corners, quarterTurns }: PageCrop): boolean {
+  const isWithinLimit = Math.max(photo.width(), photo.height()) <= OCR_MAX_SIDE;
+  return isWithinLimit && quarterTurns === 0 && isWholePhoto(corners);
+}
+
 /** The caller must dispose of `page`. */
 async function cutPage(skia: SkiaApi, photoBytes: Uint8Array, requestedCrop?: PageCrop) {
   const photo = await runStage(() => decodePhoto(skia, photoBytes));
+  let page: SkImage | undefined;
   try {
     const crop = requestedCrop ?? (await runStage(() => detectCrop(skia, photo)));
-    return { crop, page: await runStage(() => straightenPhoto(skia, photo, crop, OCR_MAX_SIDE)) };
+    page = isIdentityCrop(photo, crop)
+      ? photo
+      : await runStage(() => straightenPhoto(skia, photo, crop, OCR_MAX_SIDE));
+    return { crop, page };
   } finally {
-    photo.dispose();
+    if (page !== photo) photo.dispose();
   }
 }
 

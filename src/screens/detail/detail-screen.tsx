@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
 import { deleteReceipts } from '../../workflows/delete-receipts';
 import { discardReviewedOriginals } from '../../workflows/pages/originals';
+import { DeleteConfirmation } from '../shared/delete-confirmation';
 import { getReceiptQuery, useInvalidateQueries } from '../shared/queries';
 import type { ScreenProps } from '../shared/routes';
 import { useServices } from '../shared/services';
@@ -71,11 +71,7 @@ export function DetailScreen({ navigation, route }: ScreenProps<'Detail'>) {
         <ReceiptSlip receipt={receipt} />
       </ReceiptPages>
       {isConfirmingDeletion && (
-        <ConfirmDialog
-          title="Delete this receipt?"
-          message="Its photos are deleted too. This can't be undone."
-          confirmLabel="Delete"
-          isDestructive
+        <DeleteConfirmation
           onConfirm={() => deleteReceipt.run()}
           onCancel={() => setIsConfirmingDeletion(false)}
         />

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { IconButton } from '../../ui/icon-button';
+import { DeleteConfirmation } from '../shared/delete-confirmation';
 import type { AppNavigation } from '../shared/routes';
 import { DiscardDialog } from './discard-guard';
 
@@ -46,11 +46,7 @@ export function HeaderActions({ hasChanges, onDelete, onSkip }: HeaderActionsPro
   }
   if (openDialog !== 'delete') return null;
   return (
-    <ConfirmDialog
-      title="Delete this receipt?"
-      message="Its photos are deleted too. This can't be undone."
-      confirmLabel="Delete"
-      isDestructive
+    <DeleteConfirmation
       onConfirm={() => {
         closeDialog();
         onDelete();

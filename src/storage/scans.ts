@@ -19,6 +19,10 @@ export async function replacePageText(db: Db, imageId: string, pageText: PageTex
     .execute();
 }
 
+export async function deletePageTexts(db: Db, imageIds: string[]): Promise<void> {
+  await db.deleteFrom('pageTexts').where('imageId', 'in', imageIds).execute();
+}
+
 export async function getReading(db: Db, receiptId: string): Promise<Reading | null> {
   const row = await db
     .selectFrom('receiptScans')

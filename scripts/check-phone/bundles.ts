@@ -13,7 +13,14 @@ async function listBundledModules(platform: string): Promise<string[]> {
   return (sourceMap as { sources: string[] }).sources;
 }
 
-/** Exports both Hermes bundles, and asserts that they hold the adapters and no development code. */
+async function countFonts(platform: string): Promise<number | undefined> {
+  const { fileMetadata } = JSON.parse(
+    await readFile(path.join(EXPORT_DIRECTORY, 'metadata.json'), 'utf8'),
+  ) as { fileMetadata: Record<string, { assets: { ext: string }[] }> };
+  return fileMetadata[platform]?.assets.filter(({ ext }) => ext === 'ttf').length;
+}
+
+/** Exports both Hermes bundles, which prints their and the assets' sizes, and checks their contents. */
 export async function checkBundles(): Promise<void> {
   await runExpo([
     'export',
@@ -32,5 +39,6 @@ export async function checkBundles(): Promise<void> {
     assert.deepEqual(developmentModules, [], `The ${platform} bundle holds development modules`);
     const pdfjsModules = modules.filter((name) => name.includes('/pdfjs-dist/'));
     assert.deepEqual(pdfjsModules, [], `The ${platform} bundle holds pdf.js`);
+    assert.equal(await countFonts(platform), 1, `The ${platform} export must hold one icon font`);
   }
 }

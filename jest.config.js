@@ -19,6 +19,8 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  // A global lookup is slow in Jest's sandbox, and pixel loops make millions.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',

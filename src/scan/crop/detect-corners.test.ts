@@ -143,6 +143,7 @@ describe('keeps the whole image of', () => {
     ['a scan', 'white', [PAGE]],
     ['a scanned page with a receipt on it', 'white', [{ ...RECEIPT, color: '#f6f4ea' }]],
     ['a screenshot with a coloured header', 'white', [PAGE, header]],
+    ['a screenshot with a blank bar at its foot', 'black', [{ ...PAGE, height: 700 }]],
     ['a screenshot of a card under a header', header.color, [header, card]],
     [
       'a screenshot in dark mode',

@@ -6,6 +6,7 @@ import { getSides, getSignedDistance } from './polygon';
 
 /** Sensor noise and shading keep any one level of a photographed surface below this share. */
 const MIN_FLAT_SHARE = 0.3;
+const MIN_SURROUND_SHARE = 0.2;
 const MIN_MARK_ROUGHNESS = 0.4;
 const MIN_MARK_INK = 0.5;
 const MIN_WHITE_LIGHTNESS = LOG_LEVELS[240]!;
@@ -45,7 +46,7 @@ function isFlatColor(blockIndices: number[], { width, rgba }: Pixels): boolean {
       histogram[green]!++;
     }
   }
-  return Math.max(...histogram) > MIN_FLAT_SHARE * PIXELS_PER_BLOCK * blockIndices.length;
+  return Math.max(...histogram) >= MIN_FLAT_SHARE * PIXELS_PER_BLOCK * blockIndices.length;
 }
 
 /** Whether `corners`, in cells, outline a part of a scanned page or a screen, not paper on a table. */
@@ -58,9 +59,10 @@ export function isScanOrScreenshot(corners: Quad, pixels: Pixels, blocks: Blocks
 
   const isScan =
     computeShare(innerIndices, isWhite) > 0.8 && computeShare(outerIndices, isWhite) > 0.98;
+  // Flat paper with only a blank surface around it is still worth cropping.
+  const hasBlankSurround =
+    outerIndices.length > MIN_SURROUND_SHARE * lightness.length && !outerIndices.some(isMarked);
   const isScreenshot =
-    isFlatColor(innerIndices, pixels) &&
-    isFlatColor(outerIndices, pixels) &&
-    outerIndices.some(isMarked);
+    isFlatColor(innerIndices, pixels) && isFlatColor(outerIndices, pixels) && !hasBlankSurround;
   return isScan || isScreenshot;
 }

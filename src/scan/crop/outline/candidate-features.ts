@@ -1,18 +1,8 @@
 import type { Candidate, Segment } from './candidates';
 import type { Plane } from '../grid';
 import type { Interior } from './interior';
-import type { LineProfile, Measure } from './line-profiles';
+import { SIDE_MEASURES, type LineProfile, type Measure } from './line-profiles';
 
-const SIDE_MEASURES: Measure[] = [
-  'edge',
-  'lightnessStep',
-  'hueStep',
-  'innerPaper',
-  'outerPaper',
-  'innerText',
-  'outerText',
-  'crossedInk',
-];
 const OVERRUN_SAMPLES = 3;
 
 function sumAlong({ profile, startIndex, endIndex }: Segment, measure: Measure): number {

@@ -4,8 +4,7 @@ import { BLOCK_SIDE, type Plane } from '../grid';
 import { createRowIntegral } from './interior';
 import { getImageCorners, getSides, type Line } from '../polygon';
 
-const MEASURES = [
-  'visibleLength',
+export const SIDE_MEASURES = [
   'edge',
   'lightnessStep',
   'hueStep',
@@ -14,6 +13,11 @@ const MEASURES = [
   'innerText',
   'outerText',
   'crossedInk',
+] as const;
+
+const MEASURES = [
+  ...SIDE_MEASURES,
+  'visibleLength',
   // By Green's theorem, the sum of these over a polygon's sides is a sum over its interior.
   'enclosedArea',
   'enclosedPaper',

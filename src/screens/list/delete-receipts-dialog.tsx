@@ -1,7 +1,6 @@
-import { formatCount } from '../../model/format-count';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { showToast } from '../../ui/toast';
 import { deleteReceipts } from '../../workflows/delete-receipts';
+import { DeleteConfirmation } from '../shared/delete-confirmation';
 import { useInvalidateQueries } from '../shared/queries';
 import { useServices } from '../shared/services';
 import { useAction } from '../shared/use-action';
@@ -22,23 +21,19 @@ export function DeleteReceiptsDialog({
 }: DeleteReceiptsDialogProps) {
   const services = useServices();
   const invalidateQueries = useInvalidateQueries();
-  const countLabel = formatCount(receiptIds.length, 'receipt');
-  const isSingle = receiptIds.length === 1;
+  const receiptCount = receiptIds.length;
   const deleteAction = useAction(async () => {
     // The sheet would hide the toast.
     await deleteReceipts(services, receiptIds).finally(onClose);
     onDeleted?.();
-    showToast(isSingle ? 'Deleted' : `${countLabel} deleted`);
+    showToast(receiptCount === 1 ? 'Deleted' : `${receiptCount} receipts deleted`);
     await invalidateQueries('receipts');
   }, "Couldn't delete. Nothing was changed");
 
-  const warning = `${isSingle ? 'Its' : 'Their'} photos are deleted too. This can't be undone.`;
   return (
-    <ConfirmDialog
-      title={isSingle ? 'Delete this receipt?' : `Delete ${countLabel}?`}
-      message={description ? `${description}\n\n${warning}` : warning}
-      confirmLabel="Delete"
-      isDestructive
+    <DeleteConfirmation
+      receiptCount={receiptCount}
+      description={description}
       isConfirmDisabled={deleteAction.isPending}
       onConfirm={() => deleteAction.run()}
       onCancel={() => !deleteAction.isPending && onClose()}

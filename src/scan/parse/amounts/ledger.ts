@@ -20,7 +20,7 @@ export interface Ledger {
   mentionsRounding: boolean;
 }
 
-/** Bounds the arithmetic on a very long document. The last amounts are kept, since sums come last. */
+/** Bounds the arithmetic on a long document. The last amounts are kept, as sums come last. */
 const MAX_AMOUNTS_PER_ROLE = 12;
 
 export function groupAmounts<Key>(

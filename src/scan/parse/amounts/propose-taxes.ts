@@ -179,7 +179,7 @@ function findUnlabelledTaxes(ledger: Ledger): LabelledAmount[] {
   );
 }
 
-/** The printed taxes and their sums that are most likely the tax, before the total is considered. */
+/** The likeliest of the printed taxes and their sums, before the total is considered. */
 export function proposeTaxes(ledger: Ledger): TaxOption[] {
   const possibleParts = listTaxParts(ledger);
   const allParts = possibleParts.filter((part) => isWellFormed(part, ledger));

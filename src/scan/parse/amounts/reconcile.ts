@@ -30,7 +30,7 @@ function addsUp({ total, tax, extraSums, ledger }: Subject): boolean {
   );
 }
 
-/** The same sum on a till that rounds to 0.05, or to a whole unit, without printing the difference. */
+/** The same sum on a till that rounds to 0.05 or a whole unit without printing the difference. */
 function addsUpWhenRounded({ total, tax, extraSums, ledger }: Subject): boolean {
   if (total % 5 !== 0) return false;
   const tolerance = total % 100 === 0 && tax > 500 ? 50 : 2;
@@ -41,7 +41,7 @@ function addsUpWhenRounded({ total, tax, extraSums, ledger }: Subject): boolean 
   );
 }
 
-/** A hotel bill lists each night's taxes among the charges, and its total is the sum of them all. */
+/** A hotel bill lists each night's taxes among the charges, and its total is their sum. */
 function arePartsInColumnSum({ total, taxSources, ledger }: Subject): boolean {
   if (taxSources.length < 2 || taxSources.length !== ledger.amountsByRole.get('tax')?.length)
     return false;

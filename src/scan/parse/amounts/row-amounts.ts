@@ -13,7 +13,7 @@ function findAdjacentMarks(amount: LabelledAmount, marks: CurrencyMark[]): Curre
   return marks.filter(({ start, end }) => start <= amount.end + 1 && end >= amount.start - 2);
 }
 
-/** A number without decimals needs a currency sign, or a label and the last place in its row. */
+/** A number without decimals needs a currency sign, or a label and the last position in its row. */
 function canBeMoney(amount: LabelledAmount, marks: CurrencyMark[]): boolean {
   const { form, role, origin, row, start, end } = amount;
   if (form === 'exact') return true;

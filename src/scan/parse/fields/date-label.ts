@@ -17,7 +17,7 @@ function listLabelsAbove({ token, row }: PrintedDate, rows: TokenRow[]): Keyword
   return [];
 }
 
-/** The keywords before the date in its cell, else in the cell to its left, else in the cell above. */
+/** The keywords before the date in its cell, else to its left, else above it. */
 export function findDateLabel(date: PrintedDate, rows: TokenRow[]): Keyword[] {
   const { token, row } = date;
   const previousDateEnd = row.dates.findLast(({ end }) => end <= token.start)?.end ?? 0;
@@ -28,6 +28,7 @@ export function findDateLabel(date: PrintedDate, rows: TokenRow[]): Keyword[] {
     .map((cell) =>
       selectKeywords(row, { start: Math.max(cell.start, previousDateEnd), end: token.start }),
     );
-  const labels = [...labelsBefore, ...(row.hasTime ? [] : listLabelsAbove(date, rows))];
+  const isTillStamp = row.hasTime && row.dates.length === 1;
+  const labels = [...labelsBefore, ...(isTillStamp ? [] : listLabelsAbove(date, rows))];
   return labels.find((label) => hasConcept(label, ...LABEL_CONCEPTS)) ?? [];
 }

@@ -54,7 +54,8 @@ function isConfirmed({ token, day, dates }: Subject): boolean {
 }
 
 /** Car parks and hotels print when a stay began and ended, and are paid at its end. */
-function isLastOfStay({ day, row, dates }: Subject): boolean {
+function isLastOfStay({ day, row, dates, label }: Subject): boolean {
+  if (hasConcept(label, 'relatedDate')) return false;
   const timedDays = dates.filter((date) => date.row.hasTime).map((date) => date.day);
   const isEarlierInMonth = (other: Day) => other < day && other.slice(0, 7) === day.slice(0, 7);
   return (

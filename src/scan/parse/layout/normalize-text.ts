@@ -4,7 +4,7 @@ import { normalizeDigits } from '../../../model/normalize-digits';
 /** Longer than any printed line. It bounds the work of every regular expression. */
 const MAX_LINE_LENGTH = 300;
 const NON_ASCII = /[^\t -~]/;
-const UNPRINTABLE = /[®™©]|[^\P{C}\s]/gu;
+const UNPRINTABLE = /[®™©]|(?!\s)[\p{Cc}\p{Cf}\p{Co}\p{Cs}]/gu;
 
 const foldedCharacters = new Map<string, string>();
 

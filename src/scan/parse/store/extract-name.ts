@@ -92,7 +92,7 @@ export function extractName(segment: Segment): NameLine | null {
   return createNameLine(segment, { start, end: findNameEnd(segment, start) }, false);
 }
 
-/** The leading words of `line`, up to a legal suffix or separator, or that spell one of `domainKeys`. */
+/** The leading words of `line`, up to a legal suffix, a separator or one of `domainKeys`. */
 export function shortenName(
   { segment, start, end, keywords }: NameLine,
   domainKeys: string[],

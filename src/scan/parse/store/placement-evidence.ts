@@ -150,7 +150,7 @@ export const findPlacementEvidence = defineFeatures<NameOnPage>('store', {
   ],
 });
 
-/** An invoice shows two parties. The sender's block has business details; the recipient's has none. */
+/** An invoice shows two parties. Only the sender's block has business details. */
 export const findInvoiceEvidence = defineFeatures<NameOnPage>('invoice', {
   legalSuffix: [1, ({ name }) => hasLegalSuffix(name)],
   businessDetails: [1.5, hasBusinessDetails],

@@ -2,7 +2,7 @@ import { MAX_AMOUNT_MINOR } from '../../../model/money';
 import type { Span } from '../layout/row';
 
 /**
- * `exact` has the currency's decimals and `whole` has fewer or none. `repaired` assumes an OCR slip,
+ * `exact` has the currency's decimals and `whole` has fewer. `repaired` assumes an OCR slip,
  * such as a lost decimal point, so it needs support from the receipt's arithmetic.
  */
 type AmountForm = 'exact' | 'whole' | 'repaired';

@@ -27,7 +27,7 @@ const MIN_PREFIX_LENGTH = 8;
 const MIN_UNAMBIGUOUS_LENGTH = 5;
 const MISSPELLED_LENGTHS = { min: 4, max: 16 };
 
-/** Digits that touch a letter may be misread letters (T0TAL). Other digits are part of no phrase. */
+/** Digits that touch a letter may be misread letters (T0TAL). Others are in no phrase. */
 function isNumber(text: string, start: number, word: string): boolean {
   if (word.charAt(0) > '9') return false;
   const end = start + word.length;
@@ -60,7 +60,7 @@ function isPlausibleSlip(printed: string, { key, concept }: Phrase, hasPrice: bo
   return hasPrice && (key.length > 3 || concept === 'itemCount');
 }
 
-/** The phrases that start at `start` and have the shapes of the printed characters, longest first. */
+/** The phrases at `start` that have the shapes of the printed characters, longest first. */
 function matchShapes(text: CompactText, start: number): PhraseMatch[] {
   const matches: PhraseMatch[] = [];
   let node: TrieNode | undefined = getVocabulary().trie;

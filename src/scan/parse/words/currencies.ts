@@ -49,7 +49,7 @@ export const CURRENCIES_BY_SIGN = new Map(
   Object.entries(CURRENCY_LISTS_BY_SIGN).map(([sign, codes]) => [sign, codes.split(' ')]),
 );
 
-/** The codes that are not also common words or abbreviations on receipts, as ALL, CUP and PEN are. */
+/** The codes that are not also common words or abbreviations, as ALL, CUP and PEN are. */
 export const DISTINCTIVE_CODES = new Set(
   `USD EUR GBP CAD AUD NZD CHF JPY CNY HKD SGD MYR INR SEK NOK DKK ISK PLN CZK HUF BGN HRK ZAR MXN
   BRL AED QAR KWD OMR JOD TND ILS THB IDR PHP VND KRW TWD UAH RSD EGP NGN KES PKR LKR CLP`.split(

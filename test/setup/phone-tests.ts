@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -30,13 +29,12 @@ jest.mock('expo-file-system/legacy', () => ({
   },
 }));
 
-// The query cache's garbage-collection timers would keep the Jest worker alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
+// Timers of the query cache, the form library and toasts outlive the app that started them. They
+// must not keep the Jest worker alive.
+for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = globalThis[name];
+  globalThis[name] = (...parameters) => startTimer(...parameters).unref();
+}
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });

@@ -67,3 +67,13 @@ test('text that runs down the page is joined along its own baseline', () => {
     { text: 'Paid out', frame: { left: 45, top: 100, width: 23, height: 76 } },
   ]);
 });
+
+test('letter-spaced text loses its spaces', () => {
+  expect(joinTexts([buildRun('$ 4 2 . 5 0', 0, 100)])).toEqual(['$42.50']);
+});
+
+test('a margin note that runs across the other lines has no frame', () => {
+  const marginNote = buildRun('Oak Ltd', 10, 150, { angle: 270 });
+  const runs = [buildRun('Total', 50, 100), buildRun('42.50', 300, 100), marginNote];
+  expect(joinRunsIntoLines(runs).at(-1)).toEqual({ text: 'Oak Ltd' });
+});

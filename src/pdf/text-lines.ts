@@ -29,15 +29,28 @@ const MAX_KERNING_OVERLAP = 0.5;
 const MIN_WORD_GAP = 0.12;
 const MIN_COLUMN_GAP = 0.9;
 
+const MAX_SKEW_DEGREES = 10;
+
 function rotatePoint({ x, y }: Point, degrees: number): Point {
   const cosine = Math.cos((degrees * Math.PI) / 180);
   const sine = Math.sin((degrees * Math.PI) / 180);
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
+/** pdf.js returns letter-spaced text with a space after each glyph: `4 2 . 5 0`. */
+function removeLetterSpacing(text: string): string {
+  return /^\S(?: \S){2,}$/.test(text) ? text.replaceAll(' ', '') : text;
+}
+
 function alignRun(run: TextRun): AlignedRun {
   const { x, y } = rotatePoint(run.origin, -run.angle);
-  return { ...run, start: x, end: x + run.length, baseline: y };
+  return {
+    ...run,
+    text: removeLetterSpacing(run.text),
+    start: x,
+    end: x + run.length,
+    baseline: y,
+  };
 }
 
 function hasSameBaseline(first: AlignedRun, second: AlignedRun): boolean {
@@ -98,8 +111,23 @@ function createLine({ text, start, end, baseline, fontSize, angle }: AlignedRun)
   return { text: text.replace(/\s+/g, ' ').trim(), frame, cornerPoints };
 }
 
-/** Joins runs into the lines that OCR would return: words together, columns apart. */
+function findMainAngle(runs: TextRun[]): number {
+  const countByAngle = new Map<number, number>();
+  for (const { angle } of runs) countByAngle.set(angle, (countByAngle.get(angle) ?? 0) + 1);
+  return [...countByAngle].sort((a, b) => b[1] - a[1])[0]?.[0] ?? 0;
+}
+
+/**
+ * Joins runs into the lines that OCR would return: words together, columns apart. Stamps and margin
+ * notes that run across the other lines get no frame, which keeps them out of the printed rows.
+ */
 export function joinRunsIntoLines(runs: TextRun[]): RecognizedLine[] {
   const visibleRuns = runs.filter((run) => run.text.trim() !== '' && run.fontSize > 0);
-  return groupByBaseline(visibleRuns.map(alignRun)).flatMap(mergeAdjacentRuns).map(createLine);
+  const mergedRuns = groupByBaseline(visibleRuns.map(alignRun)).flatMap(mergeAdjacentRuns);
+  const mainAngle = findMainAngle(mergedRuns);
+  return mergedRuns.map((run) => {
+    const line = createLine(run);
+    const skew = Math.abs(run.angle - mainAngle);
+    return Math.min(skew, 360 - skew) <= MAX_SKEW_DEGREES ? line : { text: line.text };
+  });
 }

@@ -1,3 +1,4 @@
+import { hasConcept } from '../tokens/keywords';
 import type { LabelledAmount } from './label-amounts';
 import { getAmounts, isPrintedAs, isWellFormed, type Ledger } from './ledger';
 import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
@@ -100,6 +101,31 @@ export function isBeforeAdjustment(value: number, ledger: Ledger): boolean {
 export function isRemainder(value: number, ledger: Ledger): boolean {
   return getPositiveValues(ledger, ...PAYMENT_ROLES).some((payment) =>
     isPrintedAs(ledger, value + payment, 'total', 'finalTotal', 'totalWithTax', 'gross'),
+  );
+}
+
+/** this bill's total + an earlier balance = value */
+export function includesEarlierBalance(value: number, ledger: Ledger): boolean {
+  return getAmounts(ledger, 'unrelated')
+    .filter((balance) => balance.value > 0 && hasConcept(balance.row.keywords, 'earlierBalance'))
+    .some(
+      (balance) =>
+        balance.value < value &&
+        isPrintedAs(ledger, value - balance.value, ...TOTAL_ROLES, 'amount'),
+    );
+}
+
+/** a sum above the rounding line ± the printed rounding = total, which is printed below it */
+export function matchesPrintedRounding(total: number, ledger: Ledger): boolean {
+  if (total % ROUNDING_STEP !== 0) return false;
+  const printings = ledger.amountsByValue.get(total) ?? [];
+  const lastRowIndex =
+    printings.findLast(({ role }) => !PAYMENT_ROLES.includes(role))?.row.index ?? 0;
+  return getAmounts(ledger, 'rounding').some(
+    ({ value, row }) =>
+      value % ROUNDING_STEP !== 0 &&
+      row.index < lastRowIndex &&
+      [total - value, total + value].some((sum) => ledger.amountsByValue.has(sum)),
   );
 }
 

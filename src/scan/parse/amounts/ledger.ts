@@ -1,5 +1,6 @@
 import { hasConcept } from '../tokens/keywords';
 import type { TokenRow } from '../tokens/tokenize-rows';
+import { labelItemTaxes } from './item-table';
 import type { LabelledAmount } from './label-amounts';
 import { relabelBySize } from './relabel-by-size';
 import { TOTAL_ROLES, type Role } from './roles';
@@ -45,7 +46,8 @@ function isWrittenWithDecimals(amounts: LabelledAmount[]): boolean {
 }
 
 export function buildLedger(rows: TokenRow[], currency: string): Ledger {
-  const amounts = relabelBySize(rows.flatMap((row) => readRowAmounts(row, rows, currency)));
+  const rowAmounts = rows.flatMap((row) => readRowAmounts(row, rows, currency));
+  const amounts = labelItemTaxes(relabelBySize(rowAmounts), rows);
   const usesDecimals = isWrittenWithDecimals(amounts);
   const plausibleAmounts = amounts.filter(({ form }) => usesDecimals || form !== 'repaired');
   const rates = rows

@@ -2,6 +2,7 @@ import { defineFeatures, selectStrongest, type Evidence } from '../scoring/evide
 import { hasConcept } from '../tokens/keywords';
 import {
   findColumnSums,
+  includesEarlierBalance,
   isAfterAdjustment,
   isAfterRounding,
   isBeforeAdjustment,
@@ -9,10 +10,11 @@ import {
   isRoundedTo,
   isTendered,
   isTenderedLessChange,
+  matchesPrintedRounding,
   precedesPaymentAndChange,
 } from './arithmetic';
 import type { LabelledAmount } from './label-amounts';
-import { getAmounts, isWellFormed, type Ledger } from './ledger';
+import { getAmounts, isPrintedAs, isWellFormed, type Ledger } from './ledger';
 import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
 
 export interface TotalOption {
@@ -102,6 +104,19 @@ const findPrintEvidence = defineFeatures<Subject>('total', {
       amounts.every(({ role }) => PAYMENT_ROLES.includes(role)) &&
       getAmounts(ledger, 'change').some(({ value }) => value > 0),
   ],
+  paymentWithoutChange: [
+    1,
+    (subject) => hasRole(...PAYMENT_ROLES)(subject) && isPrintedAs(subject.ledger, 0, 'change'),
+  ],
+  belowRoundingLine: [
+    2,
+    ({ amounts, ledger }) =>
+      getAmounts(ledger, 'rounding').some((rounding) =>
+        amounts.some(
+          ({ role, row }) => role === 'unlabelled' && row.index === rounding.row.index + 1,
+        ),
+      ),
+  ],
   zero: [-8, ({ value }) => value === 0],
   repeated: [0.8, ({ amounts }) => Math.log2(Math.min(4, amounts.length))],
   largest: [1.5, ({ value, largestValue }) => value === largestValue],
@@ -118,6 +133,7 @@ const findArithmeticEvidence = defineFeatures<Subject>('total', {
   beforePaymentAndChange: [2, ({ value, ledger }) => precedesPaymentAndChange(value, ledger)],
   tendered: [-2.5, ({ value, ledger }) => isTendered(value, ledger)],
   afterRounding: [1, ({ value, ledger }) => isAfterRounding(value, ledger)],
+  printedRounding: [1.5, ({ value, ledger }) => matchesPrintedRounding(value, ledger)],
   beforeRounding: [-4, ({ value, ledger }) => isRoundedTo(value, ledger, TOTAL_ROLES)],
   beforeRoundingLine: [
     -4,
@@ -126,6 +142,7 @@ const findArithmeticEvidence = defineFeatures<Subject>('total', {
   afterAdjustment: [2, ({ value, ledger }) => isAfterAdjustment(value, ledger)],
   beforeAdjustment: [-4, ({ value, ledger }) => isBeforeAdjustment(value, ledger)],
   remainder: [-3, ({ value, ledger }) => isRemainder(value, ledger)],
+  withEarlierBalance: [-4, ({ value, ledger }) => includesEarlierBalance(value, ledger)],
 });
 
 function summarizeLedger(ledger: Ledger) {

@@ -64,9 +64,20 @@ function tableAddsUp({ total, taxSources, ledger }: Subject): boolean {
   return grossValues.reduce((sum, value) => sum + value, 0) === total;
 }
 
+/** One part of a summed tax already explains the total, so the other parts are something else. */
+function addsUpWithOnePart(subject: Subject): boolean {
+  const { total, taxSources, ledger } = subject;
+  return (
+    taxSources.length > 1 &&
+    !addsUp(subject) &&
+    taxSources.some(({ value }) => isPrintedAs(ledger, total - value, ...BASE_ROLES))
+  );
+}
+
 const findTaxedEvidence = defineFeatures<Subject>('pair', {
   addsUp: [3.5, addsUp],
   addsUpWhenRounded: [2, (subject) => !addsUp(subject) && addsUpWhenRounded(subject)],
+  addsUpWithOnePart: [-2.5, addsUpWithOnePart],
   partsAreInColumnSum: [5, arePartsInColumnSum],
   tableAddsUp: [3, tableAddsUp],
   netIsPrinted: [1, ({ total, tax, ledger }) => ledger.amountsByValue.has(total - tax)],

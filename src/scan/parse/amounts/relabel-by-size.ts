@@ -1,5 +1,5 @@
 import type { LabelledAmount } from './label-amounts';
-import { TOTAL_ROLES, type Role } from './roles';
+import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
 
 const BILL_ROLES: Role[] = [...TOTAL_ROLES, 'subtotal', 'card'];
 
@@ -17,8 +17,13 @@ export function relabelBySize(amounts: LabelledAmount[]): LabelledAmount[] {
     .map(({ value }) => value)
     .sort((a, b) => a - b);
   const typicalBill = billValues[Math.floor(billValues.length / 2)] ?? Infinity;
+  const largestValue = amounts
+    .filter(({ form, role }) => form === 'exact' && !PAYMENT_ROLES.includes(role))
+    .reduce((largest, { value }) => Math.max(largest, value), 0);
   return amounts.map((amount) => {
-    const role = amount.value > typicalBill * 0.45 ? LARGE_AMOUNT_ROLES[amount.role] : undefined;
+    const isLargestSum = amount.role === 'taxTotal' && amount.value === largestValue;
+    const isLarge = amount.value > typicalBill * 0.45 || isLargestSum;
+    const role = isLarge ? LARGE_AMOUNT_ROLES[amount.role] : undefined;
     return role ? { ...amount, role } : amount;
   });
 }

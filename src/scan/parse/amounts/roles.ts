@@ -62,7 +62,7 @@ export function classifyLabel(label: Keyword[]): Role {
   if (label.length === 0) return 'unlabelled';
   const has = (...concepts: Concept[]) => hasConcept(label, ...concepts);
   const isTotal = has(...TOTAL_CONCEPTS);
-  if (has('unrelated', 'suggestion')) return 'unrelated';
+  if (has('unrelated', 'earlierBalance', 'suggestion')) return 'unrelated';
   if (has('change')) return 'change';
   if (has('taxBase')) return 'net';
   const tax = findKeyword(label, 'tax');

@@ -1,17 +1,13 @@
 import { countLetters } from '../layout/normalize-text';
-import { findCurrencyMarks, type CurrencyMark } from '../tokens/currency-marks';
+import { findAdjacentMarks, findCurrencyMarks, type CurrencyMark } from '../tokens/currency-marks';
 import type { TokenRow } from '../tokens/tokenize-rows';
-import { labelColumnSums } from './item-table';
+import { isItemWithTaxCode, labelColumnSums } from './item-table';
 import { labelAmounts, MAX_MARK_LETTER_COUNT, type LabelledAmount } from './label-amounts';
 import { labelTaxColumns } from './tax-table';
 import { isTipSuggestion } from './tip-suggestions';
 
 /** What comes before a card number, a reference or a quantity. */
 const IDENTIFIER_PREFIX = /(?:[#*/]|\bx|xx|\d-|\bn[or]\W{0,3}|ending(?: in)?)\s?$|\d[a-z]+$/;
-
-function findAdjacentMarks(amount: LabelledAmount, marks: CurrencyMark[]): CurrencyMark[] {
-  return marks.filter(({ start, end }) => start <= amount.end + 1 && end >= amount.start - 2);
-}
 
 /** A number without decimals needs a currency sign, or a label and the last position in its row. */
 function canBeMoney(amount: LabelledAmount, marks: CurrencyMark[]): boolean {
@@ -36,8 +32,9 @@ export function readRowAmounts(
   rows: TokenRow[],
   currency: string,
 ): LabelledAmount[] {
-  if (row.amounts.length === 0 || isTipSuggestion(row, rows)) return [];
-  const numbers = labelColumnSums(labelAmounts(row, rows[row.index - 1]), row, rows);
+  if (row.amounts.length === 0 || isTipSuggestion(row, rows) || isItemWithTaxCode(row, rows))
+    return [];
+  const numbers = labelColumnSums(labelAmounts(row, rows), row, rows);
   const marks = findCurrencyMarks(row);
   const amounts =
     labelTaxColumns(numbers, row, rows) ?? numbers.filter((number) => canBeMoney(number, marks));

@@ -1,15 +1,19 @@
 import { getHorizontalGap } from '../layout/row';
-import { hasConcept, type Keyword } from '../tokens/keywords';
+import { hasConcept, selectKeywords, type Keyword } from '../tokens/keywords';
 import { getPrices, type TokenRow } from '../tokens/tokenize-rows';
-import { isItemHeading, type LabelledAmount } from './label-amounts';
-import { PAYMENT_ROLES, type Role } from './roles';
-import { isTaxInGross, isTaxOnNet, MAX_TAX_RATE } from './tax-rates';
-
-type Columns = Partial<Record<'net' | 'tax' | 'gross', LabelledAmount>>;
+import { isInItemHeading, isItemHeading, type LabelledAmount } from './label-amounts';
+import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
+import {
+  MAX_PLAIN_COLUMN_COUNT,
+  solveByArithmetic,
+  solveBySize,
+  solveBySum,
+  type Columns,
+} from './solve-columns';
 
 const MAX_TABLE_ROW_COUNT = 6;
-const MAX_COLUMN_COUNT = 5;
-const NON_TABLE_ROLES: Role[] = [...PAYMENT_ROLES, 'due', 'change', 'tip', 'discount', 'unrelated'];
+const MAX_COLUMN_COUNT = 8;
+const NON_TABLE_ROLES: Role[] = [...PAYMENT_ROLES, 'change', 'tip', 'discount', 'unrelated'];
 
 function listColumnHeadings({ keywords }: TokenRow): Keyword[] {
   return keywords.filter((keyword) =>
@@ -27,47 +31,28 @@ function listColumnHeadings({ keywords }: TokenRow): Keyword[] {
   );
 }
 
-function findHeading(rowsAbove: TokenRow[]): TokenRow | undefined {
-  const heading = rowsAbove.findLast((row) => {
-    const namesColumns =
-      hasConcept(row.keywords, 'tax', 'net', 'gross') && listColumnHeadings(row).length > 1;
-    return (namesColumns || isItemHeading(row)) && getPrices(row).length === 0;
-  });
-  return heading && !isItemHeading(heading) ? heading : undefined;
+function namesTaxColumns(row: TokenRow): boolean {
+  return hasConcept(row.keywords, 'tax', 'net', 'gross') && listColumnHeadings(row).length > 1;
 }
 
-function solveBySum(amounts: LabelledAmount[]): Columns | null {
-  for (const net of amounts) {
-    for (const tax of amounts.filter(({ value }) => value <= (net.value * MAX_TAX_RATE) / 100)) {
-      const gross = amounts.findLast(({ value }) => value === net.value + tax.value);
-      if (gross && new Set([net.end, tax.end, gross.end]).size === 3) return { net, tax, gross };
-    }
-  }
-  return null;
+function isPaymentTermsHeading({ keywords }: TokenRow): boolean {
+  return hasConcept(keywords, 'discount', 'unrelated') && hasConcept(keywords, 'deadline');
 }
 
-function solveByRate(amounts: LabelledAmount[], row: TokenRow): Columns | null {
-  for (const base of amounts) {
-    for (const tax of amounts.filter(({ value, end }) => value < base.value && end !== base.end)) {
-      // A table's rate column often has its percent sign only in the heading.
-      const bareRates = row.amounts
-        .filter(({ end }) => end !== base.end && end !== tax.end)
-        .map(({ start, end }) => parseFloat(row.text.slice(start, end).replace(',', '.')));
-      for (const rate of [...row.rates, ...bareRates].filter((value) => value <= MAX_TAX_RATE)) {
-        if (isTaxOnNet(tax.value, base.value, rate)) return { net: base, tax };
-        if (isTaxInGross(tax.value, base.value, rate)) return { gross: base, tax };
-      }
-    }
-  }
-  return null;
+function listRowsAbove({ index }: TokenRow, rows: TokenRow[]): TokenRow[] {
+  return rows.slice(Math.max(0, index - MAX_TABLE_ROW_COUNT), index);
 }
 
-function solveBySize(prices: LabelledAmount[], row: TokenRow): Columns | null {
-  const firstValue = prices[0]?.value ?? 0;
-  const looksLikeRate = firstValue % 50 === 0 && firstValue <= MAX_TAX_RATE * 100;
-  const startsWithRate = prices.length > 2 && row.rates.length === 0 && looksLikeRate;
-  const [tax, net, gross] = prices.slice(startsWithRate ? 1 : 0).sort((a, b) => a.value - b.value);
-  return tax && net && tax.value <= net.value / 3 ? { tax, net, gross } : null;
+/** The nearest table heading above `tableRow`, if it is that of a tax table. */
+function findHeading(tableRow: TokenRow, rows: TokenRow[]): TokenRow | undefined {
+  const heading = listRowsAbove(tableRow, rows).findLast(
+    (row) =>
+      getPrices(row).length === 0 &&
+      (namesTaxColumns(row) || isItemHeading(row) || isPaymentTermsHeading(row)),
+  );
+  return heading && namesTaxColumns(heading) && !isInItemHeading(heading, rows)
+    ? heading
+    : undefined;
 }
 
 /** For a row in which only one price was recognised: is it under the heading of the tax column? */
@@ -77,43 +62,65 @@ function solveByPosition(
 ): Columns | null {
   if (price?.origin === 'row' && price.role !== 'unlabelled' && price.role !== 'total') return null;
   if (!price || otherPrices.length > 0) return null;
+  if (price.origin === 'above' && TOTAL_ROLES.includes(price.role)) return null;
   const headingsAbove = listColumnHeadings(heading).filter(
     (keyword) => getHorizontalGap(price.row, price, heading, keyword) < 0,
   );
   return hasConcept(headingsAbove, 'tax') ? { tax: price } : null;
 }
 
-function findColumns(
-  amounts: LabelledAmount[],
-  row: TokenRow,
-  rowsAbove: TokenRow[],
-): Columns | null {
+/** In a wide row of sums, other columns add up too (goods + freight = net), so headings decide. */
+function isLabelledRowOfSums(prices: LabelledAmount[]): boolean {
+  const roles = prices.filter(({ origin }) => origin === 'above').map(({ role }) => role);
+  return (
+    prices.length > MAX_PLAIN_COLUMN_COUNT &&
+    roles.includes('tax') &&
+    roles.some((role) => TOTAL_ROLES.includes(role))
+  );
+}
+
+function findColumns(amounts: LabelledAmount[], row: TokenRow, rows: TokenRow[]): Columns | null {
   const prices = amounts.filter(({ form }) => form === 'exact');
   if (prices.length === 0 || prices.length > MAX_COLUMN_COUNT) return null;
+  if (isLabelledRowOfSums(prices)) return null;
   if (prices.some(({ role, origin }) => origin === 'row' && NON_TABLE_ROLES.includes(role)))
     return null;
-  const heading = findHeading(rowsAbove);
-  const solveByArithmetic = (columns: LabelledAmount[]) =>
-    solveBySum(columns) ?? solveByRate(columns, row);
+  const heading = findHeading(row, rows);
   if (heading || hasConcept(row.keywords, 'tax')) {
     const pricesWithRepairs = amounts
       .filter(({ form }) => form !== 'whole')
       .slice(-MAX_COLUMN_COUNT);
     return (
-      solveByArithmetic(prices) ??
-      solveByArithmetic(pricesWithRepairs) ??
+      solveByArithmetic(prices, row) ??
+      solveByArithmetic(pricesWithRepairs, row) ??
       solveBySize(prices, row) ??
       (heading ? solveByPosition(prices, heading) : null)
     );
   }
   // Items can have the same arithmetic (price − discount = amount), but they come before the total.
-  const isBelowItems = [...rowsAbove, row].some(
+  const isBelowItems = [...listRowsAbove(row, rows), row].some(
     (other) =>
       hasConcept(other.keywords, 'total', 'finalTotal', 'subtotal', 'change') &&
       getPrices(other).length > 0,
   );
-  if (isBelowItems) return row.rates.length > 0 ? solveByArithmetic(prices) : solveBySum(prices);
+  if (isBelowItems)
+    return row.rates.length > 0 ? solveByArithmetic(prices, row) : solveBySum(prices);
   return row.rates.length > 0 ? solveBySum(prices) : null;
+}
+
+/** Invoices set their block of totals beside the tax table, so a row can end with one of those. */
+function findAdjacentTotal(amounts: LabelledAmount[], row: TokenRow): LabelledAmount | undefined {
+  const prices = amounts.filter(({ form }) => form === 'exact');
+  const [previousPrice, lastPrice] = prices.slice(-2);
+  if (prices.length < 3 || !previousPrice || !lastPrice) return undefined;
+  const countLabelCells = (start: number, end: number) =>
+    row.cells.filter(
+      (cell) => cell.start > start && cell.end < end && selectKeywords(row, cell).length > 0,
+    ).length;
+  const isOnlyLabelledColumn =
+    countLabelCells(previousPrice.end, lastPrice.start) > 0 &&
+    countLabelCells(prices[0]?.end ?? 0, previousPrice.start) === 0;
+  return isOnlyLabelledColumn ? lastPrice : undefined;
 }
 
 /**
@@ -125,16 +132,18 @@ export function labelTaxColumns(
   row: TokenRow,
   rows: TokenRow[],
 ): LabelledAmount[] | null {
-  const rowsAbove = rows.slice(Math.max(0, row.index - MAX_TABLE_ROW_COUNT), row.index);
-  const columns = findColumns(amounts, row, rowsAbove);
+  const adjacentTotal = findAdjacentTotal(amounts, row);
+  const tableAmounts = amounts.filter((amount) => amount !== adjacentTotal);
+  const columns = findColumns(tableAmounts, row, rows);
   if (!columns) return null;
-  const isSumRow = hasConcept(row.keywords, 'total', 'finalTotal') && row.rates.length === 0;
+  const isSumRow =
+    hasConcept(row.keywords, 'total', 'finalTotal') && row.rates.length === 0 && !adjacentTotal;
   const roles = {
     net: 'net',
     tax: isSumRow ? 'taxTotal' : 'tax',
     gross: isSumRow ? 'totalWithTax' : 'gross',
   } as const;
-  return (['net', 'tax', 'gross'] as const).flatMap((column) => {
+  const columnAmounts = (['net', 'tax', 'gross'] as const).flatMap<LabelledAmount>((column) => {
     const amount = columns[column];
     if (!amount) return [];
     // The table's arithmetic has confirmed any repair.
@@ -147,4 +156,5 @@ export function labelTaxColumns(
       unknownLetterCount: 0,
     };
   });
+  return adjacentTotal ? [...columnAmounts, adjacentTotal] : columnAmounts;
 }

@@ -1,10 +1,25 @@
-import { getHorizontalGap } from '../layout/row';
-import { hasConcept, selectKeywords, type Keyword } from '../tokens/keywords';
+import { getHorizontalGap, type Cell } from '../layout/row';
+import { findKeyword, hasConcept, selectKeywords, type Keyword } from '../tokens/keywords';
 import type { TokenRow } from '../tokens/tokenize-rows';
 import type { Concept } from '../words/word-list';
 import type { PrintedDate } from './date-order';
 
+export interface LabelledDate extends PrintedDate {
+  label: Keyword[];
+}
+
 const LABEL_CONCEPTS: Concept[] = ['date', 'issueDate', 'relatedDate', 'deadline'];
+
+/** The first line of a column heading that wraps: `Due` above `Date`. */
+function listWrappedKeywords(cell: Cell, row: TokenRow, rows: TokenRow[]): Keyword[] {
+  const rowAbove = rows[row.index - 1];
+  const isOneWord = !row.text.slice(cell.start, cell.end).includes(' ');
+  if (!rowAbove || !isOneWord || row.centerY - rowAbove.centerY > 1.8 * cell.height) return [];
+  return rowAbove.cells
+    .filter((cellAbove) => getHorizontalGap(row, cell, rowAbove, cellAbove) < 0)
+    .filter(({ start, end }) => !/[\d ]/.test(rowAbove.text.slice(start, end)))
+    .flatMap((cellAbove) => selectKeywords(rowAbove, cellAbove));
+}
 
 /** Looks two rows up, since another column can put a row between a heading and its value. */
 function listLabelsAbove({ token, row }: PrintedDate, rows: TokenRow[]): Keyword[][] {
@@ -12,7 +27,11 @@ function listLabelsAbove({ token, row }: PrintedDate, rows: TokenRow[]): Keyword
     const cells = rowAbove.cells.filter((cell) => getHorizontalGap(row, token, rowAbove, cell) < 0);
     if (cells.length === 0) continue;
     const isHeading = rowAbove.dates.length === 0 && !hasConcept(rowAbove.keywords, 'itemColumn');
-    return isHeading ? cells.map((cell) => selectKeywords(rowAbove, cell)) : [];
+    if (!isHeading) return [];
+    return cells.map((cell) => [
+      ...listWrappedKeywords(cell, rowAbove, rows),
+      ...selectKeywords(rowAbove, cell),
+    ]);
   }
   return [];
 }
@@ -31,4 +50,12 @@ export function findDateLabel(date: PrintedDate, rows: TokenRow[]): Keyword[] {
   const isTillStamp = row.hasTime && row.dates.length === 1;
   const labels = [...labelsBefore, ...(isTillStamp ? [] : listLabelsAbove(date, rows))];
   return labels.find((label) => hasConcept(label, ...LABEL_CONCEPTS)) ?? [];
+}
+
+/** True for `Invoice date`, but not for `Next invoice date`. */
+export function namesIssueDate(label: Keyword[]): boolean {
+  const issueWord = findKeyword(label, 'issueDate');
+  if (!issueWord) return false;
+  const modifiers = label.filter(({ end }) => end === issueWord.start - 1);
+  return !hasConcept(modifiers, 'deadline');
 }

@@ -1,6 +1,5 @@
-import { getYear, type Day } from '../../../model/day';
+import { addDays, getYear, type Day } from '../../../model/day';
 import type { FieldReading } from '../../../model/reading';
-import { countLetters } from '../layout/normalize-text';
 import { createSourceLine } from '../layout/row';
 import type { ParseContext } from '../parse-context';
 import { defineFeatures, selectStrongest } from '../scoring/evidence';
@@ -11,46 +10,41 @@ import {
   type Proposal,
   type Thresholds,
 } from '../scoring/rank-proposals';
-import { hasConcept, type Keyword } from '../tokens/keywords';
+import { hasConcept } from '../tokens/keywords';
 import { getPrices, type TokenRow } from '../tokens/tokenize-rows';
-import { findDateLabel } from './date-label';
+import { findDateLabel, namesIssueDate, type LabelledDate } from './date-label';
 import { resolveDates, type PrintedDate } from './date-order';
+import {
+  countCellLetters,
+  followsDocumentNumber,
+  isDateline,
+  isInRange,
+  isPrintHeader,
+} from './date-surroundings';
 
 export interface DateProposal extends Proposal<Day> {
   date?: PrintedDate;
 }
 
-interface Subject extends PrintedDate {
-  label: Keyword[];
+interface Subject extends LabelledDate {
   rows: TokenRow[];
   /** All dates on the receipt, in reading order. */
-  dates: PrintedDate[];
+  dates: LabelledDate[];
+  /** The days that lie a usual payment term before a printed due date. */
+  termStartDays: Day[];
   context: ParseContext;
 }
 
 const THRESHOLDS: Thresholds = { fill: 0.1, trust: 0.72 };
 /** Bounds the work on a long statement, whose own date is on its first page. */
 const MAX_DATE_COUNT = 60;
+const PAYMENT_TERM_DAYS = [14, 30, 60];
 
-function countCellLetters({ row, token }: Subject): number {
-  const cell = row.cells.findLast(({ start }) => start <= token.start);
-  return countLetters(row.foldedText.slice(cell?.start, cell?.end));
-}
-
-function isInRange({ row, token }: Subject): boolean {
-  return row.dates.some((other) => {
-    const textBetween = row.foldedText.slice(
-      Math.min(token.end, other.end),
-      Math.max(token.start, other.start),
-    );
-    return other !== token && /^\s?(?:-|[a-z]{1,7})\s?$/.test(textBetween);
-  });
-}
-
+/** Invoices repeat their delivery and due dates, which says nothing about the day of issue. */
 function isConfirmed({ token, day, dates }: Subject): boolean {
-  return dates.some(
-    (other) => other.token !== token && [other.day, ...other.otherDays].includes(day),
-  );
+  return dates
+    .filter((other) => other.token !== token && [other.day, ...other.otherDays].includes(day))
+    .some((other) => !hasConcept(other.label, 'relatedDate', 'deadline') && !isInRange(other));
 }
 
 /** Car parks and hotels print when a stay began and ended, and are paid at its end. */
@@ -74,15 +68,24 @@ const findEvidence = defineFeatures<Subject>('date', {
     1,
     ({ day, dates, token }) => !token.isDamaged && dates.every((other) => other.day === day),
   ],
-  issueLabel: [5, ({ label }) => hasConcept(label, 'issueDate')],
+  issueLabel: [5, ({ label }) => namesIssueDate(label)],
   plainLabel: [
     2,
     ({ label }) => hasConcept(label, 'date') && !hasConcept(label, 'deadline', 'relatedDate'),
   ],
   relatedLabel: [-0.7, ({ label }) => hasConcept(label, 'relatedDate')],
-  deadlineLabel: [
-    -9,
-    ({ label }) => hasConcept(label, 'deadline') && !hasConcept(label, 'issueDate'),
+  deadlineLabel: [-9, ({ label }) => hasConcept(label, 'deadline') && !namesIssueDate(label)],
+  titleInLabel: [
+    1.5,
+    ({ label }) => hasConcept(label, 'title') && !hasConcept(label, 'deadline', 'relatedDate'),
+  ],
+  afterDocumentNumber: [2.5, followsDocumentNumber],
+  printHeader: [-3.5, (date) => isPrintHeader(date, date.rows)],
+  dateline: [2, isDateline],
+  startsPaymentTerm: [
+    1.5,
+    ({ day, label, termStartDays }) =>
+      termStartDays.includes(day) && !hasConcept(label, 'relatedDate'),
   ],
   besideTitle: [1, ({ row }) => hasConcept(row.keywords, 'title')],
   besideTime: [2, ({ row, label }) => row.hasTime && !hasConcept(label, 'relatedDate')],
@@ -93,6 +96,7 @@ const findEvidence = defineFeatures<Subject>('date', {
   lastOfStay: [1, isLastOfStay],
   besidePrice: [-1.5, ({ row }) => getPrices(row).length > 0],
   inSentence: [-1, (subject) => countCellLetters(subject) > 22],
+  midSentence: [-2, ({ row, token }) => /^(?: [a-z]+){4}/.test(row.text.slice(token.end))],
   inRange: [-2, isInRange],
   fullYear: [0.7, ({ token }) => token.hasFullYear],
   monthName: [0.7, ({ token }) => token.hasMonthName],
@@ -118,11 +122,16 @@ const findEvidence = defineFeatures<Subject>('date', {
 
 /** One proposal for each day, from its best printing, so that a column of dates gains nothing. */
 export function proposeDates(rows: TokenRow[], context: ParseContext): DateProposal[] {
-  const dates = resolveDates(rows, context).slice(0, MAX_DATE_COUNT);
+  const dates = resolveDates(rows, context)
+    .slice(0, MAX_DATE_COUNT)
+    .map((date) => ({ ...date, label: findDateLabel(date, rows) }));
+  const termStartDays = dates
+    .filter(({ label }) => hasConcept(label, 'deadline'))
+    .flatMap(({ day }) => PAYMENT_TERM_DAYS.map((dayCount) => addDays(day, -dayCount)));
   const proposals = dates.map((date) => ({
     date,
     candidate: { value: date.day, source: createSourceLine(date.row) },
-    evidence: findEvidence({ ...date, label: findDateLabel(date, rows), rows, dates, context }),
+    evidence: findEvidence({ ...date, rows, dates, termStartDays, context }),
   }));
   const bestProposals = [...new Set(dates.map(({ day }) => day))].flatMap((day) =>
     selectStrongest(

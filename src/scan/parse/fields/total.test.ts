@@ -185,3 +185,14 @@ test.each([
 ])('the payment method of "%s" is %s', (rows, method) => {
   expect(readRows(rows).paymentMethod?.value).toBe(method);
 });
+
+test.each([
+  ['the rounded total has lost its label', 'Total  41.52 / Rounding  -0.02 / 41.50'],
+  [
+    'the total is misread and the change is 0.00',
+    'Total incl. GST  41.50 / Grand total  47.50 / Payment  41.50 / Change  0.00',
+  ],
+  ['"incl." is misread before the tax word', 'Paper  30.00 / Total Ind GST  41.50'],
+])('the total is found when %s', (_, rows) => {
+  expect(readRows(rows).total.value).toBe(4150);
+});

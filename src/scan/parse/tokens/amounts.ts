@@ -17,7 +17,7 @@ export interface AmountToken extends Span {
 type AmountReading = Pick<AmountToken, 'value' | 'form'>;
 
 const WHOLE_PART = "[1-9]\\d{0,2}(?:,\\d\\d)*(?:[.,']\\d{3})+|\\d{1,9}";
-const FRACTION = '[.,]{1,2}(\\d{1,4}|--?)|(?: [.,] ?|[.,]\\s)(\\d\\d)';
+const FRACTION = '(?:[.,]{1,2}|:(?=-$))(\\d{1,4}|--?)|(?: [.,] ?|[.,]\\s)(\\d\\d)';
 const NUMBER = new RegExp(
   `(?<!\\d)(?:(${WHOLE_PART})(?:${FRACTION})?|(?<![a-z.,])[.,](\\d\\d))(?![.,]?\\d)`,
   'g',
@@ -26,7 +26,7 @@ const NUMBER = new RegExp(
 const LOST_SEPARATOR = /(?<![\d.,-])(\d{1,4})[\s:;'_-](\d\d)(?=\W{0,3}$)/;
 /** With a decimal point, `2 150.00` is usually a quantity and a price, unless it stands alone. */
 const SPACE_GROUPED =
-  /(?<![\d.,])[1-9]\d{0,2}(?: \d{3})+(?=,[\d-]|\s?[^\d\s.]{0,3}$)|(?<=(?:^|\t|[:$€£]|\b[a-z]{3}|total) ?)[1-9]\d{0,2}(?: \d{3})+(?=\.\d\d\D*$)/g;
+  /(?<![\d.,])[1-9]\d{0,2}(?: \d{3})+(?=,[\d-]|\s?[^\d\s.]{0,3}$| ?(?:[€$]|k[cr]|zl|ft)\t)|(?<=(?:^|\t|[:$€£]|\b[a-z]{3}|total) ?)[1-9]\d{0,2}(?: \d{3})+(?=\.\d\d(?:.*\d \d{3}\.\d\d)?\D*$)/g;
 const UNIT_AFTER = /^ ?(?:kg|lbs?|oz|ml|km|kwh|gal|ltr|pts|days?|\/ ?[a-z])(?![a-z]{3})/;
 const MINUS_BEFORE = /(?:^|[^\d:-])-(?:[$€£¥]|rm)? ?$/;
 

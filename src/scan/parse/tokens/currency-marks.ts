@@ -47,7 +47,11 @@ function readMark(row: KeywordRow, text: string, start: number): CurrencyMark | 
     return isUpperCase && isLabelled ? mark : null;
   }
   const isColumnHeading = text.length > 2 && !/[a-z\d]/.test(before + after);
-  return isBesidePrice || hasCurrencyLabel || hasTotalLabel || isColumnHeading ? mark : null;
+  const isAmountCell =
+    isBesideNumber && /(?:^|\t)[\d\s.,']*$/.test(before) && /^[\d .,']*(?:\t|$)/.test(after);
+  return isBesidePrice || hasCurrencyLabel || hasTotalLabel || isColumnHeading || isAmountCell
+    ? mark
+    : null;
 }
 
 /** Finds currency signs, and the codes that stand beside an amount or a label. */
@@ -55,4 +59,8 @@ export function findCurrencyMarks(row: KeywordRow): CurrencyMark[] {
   return [...row.foldedText.matchAll(SIGN_OR_WORD)].flatMap(
     (match) => readMark(row, match[0], match.index) ?? [],
   );
+}
+
+export function findAdjacentMarks(amount: Span, marks: CurrencyMark[]): CurrencyMark[] {
+  return marks.filter(({ start, end }) => start <= amount.end + 1 && end >= amount.start - 2);
 }

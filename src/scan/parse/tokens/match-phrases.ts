@@ -26,6 +26,8 @@ const MIN_PREFIX_LENGTH = 8;
 /** A shorter phrase with a confused character is often a different word: MALL and NAIL. */
 const MIN_UNAMBIGUOUS_LENGTH = 5;
 const MISSPELLED_LENGTHS = { min: 4, max: 16 };
+/** In line heights. */
+const MIN_COLUMN_GAP = 1.5;
 
 /** Digits that touch a letter may be misread letters (T0TAL). Others are in no phrase. */
 function isNumber(text: string, start: number, word: string): boolean {
@@ -37,12 +39,30 @@ function isNumber(text: string, start: number, word: string): boolean {
   );
 }
 
-function compactRow({ text, foldedText }: Row): CompactText {
+/** The offsets at which a table's columns start. No phrase spans two: `Date | Due date`. */
+function findColumnStarts({ cells }: Row): number[] {
+  if (cells.length < 3) return [];
+  return cells
+    .filter(
+      ({ left, height }, index) =>
+        left - (cells[index - 1]?.right ?? Infinity) > MIN_COLUMN_GAP * height,
+    )
+    .map(({ start }) => start);
+}
+
+function compactRow(row: Row): CompactText {
+  const { text, foldedText } = row;
+  const columnStarts = findColumnStarts(row);
   const caseChanges = new Set([...text.matchAll(CASE_CHANGE)].map(({ index }) => index + 1));
   const offsets: number[] = [];
   const boundaries = new Set([0]);
   let characters = '';
   for (const { 0: word, index } of foldedText.matchAll(WORD)) {
+    if (columnStarts.includes(index)) {
+      characters += '#';
+      offsets.push(index - 1);
+      boundaries.add(characters.length);
+    }
     for (let offset = index; offset < index + word.length; offset += 1) {
       if (caseChanges.has(offset)) boundaries.add(offsets.length);
       offsets.push(offset);

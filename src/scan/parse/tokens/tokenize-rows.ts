@@ -1,6 +1,7 @@
 import { getCurrencyExponent } from '../../../model/currency';
 import type { Span } from '../layout/row';
 import { findAmounts, type AmountToken } from './amounts';
+import { findAdjacentMarks, findCurrencyMarks } from './currency-marks';
 import { findDates, type DateToken } from './dates';
 import type { KeywordRow } from './keywords';
 
@@ -50,10 +51,27 @@ function tokenizeRow(row: KeywordRow, index: number, exponent: number): TokenRow
   return { ...row, index, dates, hasTime: textWithoutTimes !== textWithoutDates, rates, amounts };
 }
 
+function endsWithDecimals(row: TokenRow): boolean {
+  const amount = row.amounts.at(-1);
+  return amount?.form === 'exact' && !row.text.endsWith('-', amount.end);
+}
+
+/** Reads each whole number with a currency mark as a price, and drops its repaired reading. */
+function acceptWholePrices(row: TokenRow): TokenRow {
+  const marks = findCurrencyMarks(row);
+  const amounts = row.amounts.flatMap<AmountToken>((amount) => {
+    if (findAdjacentMarks(amount, marks).length === 0) return amount;
+    return amount.form === 'repaired' ? [] : { ...amount, form: 'exact' };
+  });
+  return { ...row, amounts };
+}
+
 /** Finds the dates, times, percentages and amounts of each row. Amounts are in `currency`. */
 export function tokenizeRows(rows: KeywordRow[], currency: string): TokenRow[] {
   const exponent = getCurrencyExponent(currency);
-  return rows.map((row, index) => tokenizeRow(row, index, exponent));
+  const tokenRows = rows.map((row, index) => tokenizeRow(row, index, exponent));
+  const omitsDecimals = exponent === 2 && !tokenRows.some(endsWithDecimals);
+  return omitsDecimals ? tokenRows.map(acceptWholePrices) : tokenRows;
 }
 
 /** The amounts of `row` that are written as money. */

@@ -23,7 +23,7 @@ export const czech: WordList = {
     change: 'vráceno, vrátit, zpět',
     refund: 'dobropis, vratka',
     date: 'datum',
-    issueDate: 'datum vystavení, datum vydání',
+    issueDate: 'datum vystavení, datum vydání, dátum vystavenia, vystaveno',
     relatedDate: 'duzp, plnění',
     deadline: 'datum splatnosti, splatnost',
     title: 'faktura, účtenka, daňový doklad, doklad',

@@ -22,7 +22,7 @@ export const italian: WordList = {
     transfer: 'bonifico',
     change: 'resto',
     refund: 'rimborso, reso, nota di credito',
-    unrelated: 'punti, lire, capitale sociale',
+    unrelated: 'punti, lire, capitale sociale, ritenuta',
     date: 'data, del',
     issueDate: 'data fattura, data documento, data di emissione, data emissione',
     relatedDate: 'data ordine, data di consegna',

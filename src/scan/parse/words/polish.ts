@@ -20,7 +20,7 @@ export const polish: WordList = {
     change: 'reszta',
     refund: 'zwrot',
     date: 'data',
-    issueDate: 'data wystawienia',
+    issueDate: 'data wystawienia, data faktury, wystawiono',
     relatedDate: 'data sprzedaży, data dostawy',
     deadline: 'termin płatności, termin, ważny do',
     title: 'paragon, paragon fiskalny, faktura, faktura vat, niefiskalny',

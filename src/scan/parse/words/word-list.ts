@@ -23,7 +23,8 @@ export const AMOUNT_CONCEPTS = [
   'change',
   'refund',
   'suggestion', // Introduces tips that were not paid
-  'unrelated', // Loyalty points, an earlier balance, the total in a second currency
+  'earlierBalance', // Owed on earlier bills
+  'unrelated', // Loyalty points, withheld income tax, the total in a second currency
 ] as const;
 
 type DateConcept =

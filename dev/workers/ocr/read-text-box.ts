@@ -1,4 +1,5 @@
 import type { InferenceSession } from 'onnxruntime-web/wasm';
+import { joinGlyphs, type Glyph } from './join-glyphs';
 import { runModel } from './run-model';
 import type { TextBox } from './text-box';
 
@@ -6,10 +7,6 @@ const INPUT_HEIGHT = 48;
 const MAX_INPUT_WIDTH = 2400;
 const INPUT_PADDING = 24;
 const BLANK_CLASS = 0;
-// The model was trained mostly on Chinese and rarely ranks a space first, so a small probability
-// counts. Inside a number the bar is higher, since a false space would split an amount.
-const SPACE_THRESHOLD = 0.02;
-const NUMERIC_SPACE_THRESHOLD = 0.15;
 
 /** The characters that may be read, each with its class index in the model's output. */
 type Alphabet = { classIndex: number; character: string }[];
@@ -38,28 +35,26 @@ function findLikeliestCharacter(probabilities: Float32Array, alphabet: Alphabet)
 
 /** Greedy CTC decoding. The last class is the space. */
 function decodeOutput(values: Float32Array, classCount: number, alphabet: Alphabet): LineReading {
-  let text = '';
+  const glyphs: Glyph[] = [];
   let previousCharacter = '';
-  let gapSpaceProbability = 0;
-  const probabilities: number[] = [];
+  let gap = { stepCount: 0, spaceProbability: 0 };
+  let probabilitySum = 0;
   for (let offset = 0; offset < values.length; offset += classCount) {
     const step = values.subarray(offset, offset + classCount);
     const spaceProbability = step.at(-1) ?? 0;
     const likeliest = findLikeliestCharacter(step, alphabet);
     const character = spaceProbability > likeliest.probability ? '' : likeliest.character;
+    gap.stepCount += 1;
     if (character === '') {
-      gapSpaceProbability = Math.max(gapSpaceProbability, spaceProbability);
+      gap.spaceProbability = Math.max(gap.spaceProbability, spaceProbability);
     } else if (character !== previousCharacter) {
-      const isInsideNumber = /^[\d.,:/-]{2}$/.test(text.slice(-1) + character);
-      const threshold = isInsideNumber ? NUMERIC_SPACE_THRESHOLD : SPACE_THRESHOLD;
-      text += gapSpaceProbability > threshold ? ` ${character}` : character;
-      gapSpaceProbability = 0;
-      probabilities.push(likeliest.probability);
+      glyphs.push({ character, gap });
+      gap = { stepCount: 0, spaceProbability: 0 };
+      probabilitySum += likeliest.probability;
     }
     previousCharacter = character;
   }
-  const probabilitySum = probabilities.reduce((sum, probability) => sum + probability, 0);
-  return { text: text.trim(), confidence: probabilitySum / Math.max(1, probabilities.length) };
+  return { text: joinGlyphs(glyphs), confidence: probabilitySum / Math.max(1, glyphs.length) };
 }
 
 export async function readTextBox(

@@ -77,3 +77,7 @@ test('a margin note that runs across the other lines has no frame', () => {
   const runs = [buildRun('Total', 50, 100), buildRun('42.50', 300, 100), marginNote];
   expect(joinRunsIntoLines(runs).at(-1)).toEqual({ text: 'Oak Ltd' });
 });
+
+test('an accent that is drawn before its letter joins it', () => {
+  expect(joinTexts([buildRun('14. M¨arz', 0, 100)])).toEqual(['14. März']);
+});

@@ -94,6 +94,13 @@ function mergeAdjacentRuns(row: AlignedRun[]): AlignedRun[] {
   return mergedRuns;
 }
 
+/** TeX draws an accent as a glyph of its own, before the letter: `M¨arz`. */
+function composeAccents(text: string): string {
+  return text.replace(/([¨´])([aeiou])/gi, (_, accent: string, letter: string) =>
+    (letter + accent.normalize('NFKD').trim()).normalize('NFC'),
+  );
+}
+
 function createLine({ text, start, end, baseline, fontSize, angle }: AlignedRun): RecognizedLine {
   const createCorner = (x: number, y: number) => {
     const corner = rotatePoint({ x, y }, angle);
@@ -108,7 +115,7 @@ function createLine({ text, start, end, baseline, fontSize, angle }: AlignedRun)
     createCorner(start, bottom),
   ];
   const frame = getBoundingFrame(cornerPoints);
-  return { text: text.replace(/\s+/g, ' ').trim(), frame, cornerPoints };
+  return { text: composeAccents(text).replace(/\s+/g, ' ').trim(), frame, cornerPoints };
 }
 
 function findMainAngle(runs: TextRun[]): number {

@@ -7,6 +7,11 @@ test.each([
   ['a repeated delivery date', 'Date 14.03.2026 / Note dated 02.03.2026 / Delivered 02.03.2026'],
   ['a date that starts no payment term', '13.03.2026 / 14.03.2026 / Due date  13.04.2026'],
   ['the end of a period', 'Plan for Feb 1 - Feb 28, 2026 / March 14, 2026'],
+  ['a date with a qualified label', 'Contract date  20/01/2026 / Date  14/03/2026'],
+  [
+    'no date, when terms stand to its left',
+    'Terms             Invoice date / Due on receipt    14/03/2026',
+  ],
   ['the time of printing', '3/20/26, 9:14 AM    Receipt / Payment date  Mar 14, 2026'],
   [
     'a date in the terms',
@@ -123,4 +128,23 @@ test('a tax table is read without decimals and with spaces between thousands', (
   const rows =
     'Sazba  Základ  DPH  Celkem / 21 %  10 000 Kč  2 100 Kč  12 100 Kč / K úhradě  12 100 Kč';
   expect(readRows(rows).tax.value).toBe(210000);
+});
+
+test.each([
+  [
+    'a net amount named by its rate',
+    'Net at 20% VAT  200.00 / Net at 0% VAT  5.00 / VAT  40.00 / Total  245.00',
+  ],
+  [
+    'shipping that includes tax',
+    'Subtotal  234.00 / Shipping incl. VAT  6.00 / Total  240.00 / VAT  40.00',
+  ],
+  ['an allowance in the tax table', 'VAT (S)  210.00  -10.00  200.00  20  40.00 / Total  240.00'],
+])('the tax is not confused with %s', (_, rows) => {
+  expect(readRows(rows).tax.value).toBe(4000);
+});
+
+test('a tax in an unknown language is found by its rate, and is doubtful', () => {
+  const { tax } = readRows('Osnovica  200,00 / PDV 20%  40,00 / Ukupno  240,00');
+  expect(tax).toMatchObject({ value: 4000, isDoubtful: true });
 });

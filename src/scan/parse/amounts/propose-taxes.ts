@@ -36,6 +36,18 @@ function matchesOwnRate({ value, row }: LabelledAmount, ledger: Ledger): boolean
   );
 }
 
+/** The same without any known label: the base is in the row above, and base + tax is printed. */
+function isRateOfRowAbove({ value, row }: LabelledAmount, ledger: Ledger): boolean {
+  return row.rates.some((rate) =>
+    getAmounts(ledger, 'unlabelled').some(
+      (base) =>
+        base.row.index === row.index - 1 &&
+        isTaxOnNet(value, base.value, rate) &&
+        ledger.amountsByValue.has(base.value + value),
+    ),
+  );
+}
+
 function hasAny(test: (amount: LabelledAmount, ledger: Ledger) => boolean) {
   return ({ amounts, ledger }: Subject) => amounts.some((amount) => test(amount, ledger));
 }
@@ -90,6 +102,7 @@ const findEvidence = defineFeatures<Subject>('tax', {
   foreignCurrency: [-3, hasOnly(({ isForeign }) => isForeign === true)],
   besideRate: [0.5, hasAny(({ row }) => row.rates.length > 0)],
   matchesOwnRate: [1.5, hasAny(matchesOwnRate)],
+  rateOfRowAbove: [2, hasAny(isRateOfRowAbove)],
   zero: [-0.5, ({ value }) => value === 0],
   zeroBesideOtherTax: [-2, ({ value, allParts }) => value === 0 && allParts.length > 0],
   oneOfSeveralParts: [
@@ -173,7 +186,10 @@ function findUnlabelledTaxes(ledger: Ledger): LabelledAmount[] {
         amount.form === 'exact' && hasConcept(amount.row.keywords, 'tax', 'including');
       return (
         isBesideTaxWord ||
-        (amount.value > 0 && (bridgesSubtotal(amount) || matchesOwnRate(amount, ledger)))
+        (amount.value > 0 &&
+          (bridgesSubtotal(amount) ||
+            matchesOwnRate(amount, ledger) ||
+            isRateOfRowAbove(amount, ledger)))
       );
     },
   );

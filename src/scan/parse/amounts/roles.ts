@@ -55,6 +55,12 @@ function classifyTaxLabel(label: Keyword[], tax: Keyword): Role {
   const sum = findKeyword(label, ...TOTAL_CONCEPTS, 'subtotal', 'amount', 'gross', 'paid');
   if (including && sum && sum.start < tax.start) return 'totalWithTax';
   if (hasConcept(label, 'subtotal')) return 'subtotal';
+  const wordsBefore = label.filter(
+    ({ start }) => start < Math.min(tax.start, including?.start ?? Infinity),
+  );
+  if (including && hasConcept(wordsBefore, 'fee')) return 'fee';
+  if (including && hasConcept(wordsBefore, 'discount')) return 'discount';
+  if (!including && hasConcept(wordsBefore, 'net')) return 'net';
   return hasConcept(label, 'total', 'finalTotal') && !including ? 'taxTotal' : 'tax';
 }
 

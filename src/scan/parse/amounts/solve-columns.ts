@@ -11,7 +11,9 @@ export function solveBySum(amounts: LabelledAmount[]): Columns | null {
   for (const net of amounts) {
     for (const tax of amounts.filter(({ value }) => value <= (net.value * MAX_TAX_RATE) / 100)) {
       const gross = amounts.findLast(({ value }) => value === net.value + tax.value);
-      if (gross && new Set([net.end, tax.end, gross.end]).size === 3) return { net, tax, gross };
+      const isDiscount = tax.isNegative && !net.isNegative && !gross?.isNegative;
+      if (gross && !isDiscount && new Set([net.end, tax.end, gross.end]).size === 3)
+        return { net, tax, gross };
     }
   }
   return null;
@@ -34,17 +36,17 @@ function solveByRate(amounts: LabelledAmount[], row: TokenRow): Columns | null {
   return null;
 }
 
-/** A column of 0.00, such as a discount, adds up with any repeated amount, so it is tried last. */
+/** A zero-rated row repeats one amount, and has 0.00 in every other column. */
+function solveByZeroTax(amounts: LabelledAmount[]): Columns | null {
+  return new Set(amounts.map(({ value }) => value)).size <= 2 ? solveBySum(amounts) : null;
+}
+
+/** In a wide table a discount adds up as a tax does, so the rate decides there. */
 export function solveByArithmetic(amounts: LabelledAmount[], row: TokenRow): Columns | null {
   const nonZeroAmounts = amounts.filter(({ value }) => value > 0);
-  const hasOtherTax =
-    amounts.length > MAX_PLAIN_COLUMN_COUNT &&
-    new Set(nonZeroAmounts.map(({ value }) => value)).size > 1;
-  return (
-    solveBySum(nonZeroAmounts) ??
-    solveByRate(amounts, row) ??
-    (hasOtherTax ? null : solveBySum(amounts))
-  );
+  return amounts.length > MAX_PLAIN_COLUMN_COUNT
+    ? (solveByRate(amounts, row) ?? solveBySum(nonZeroAmounts) ?? solveByZeroTax(amounts))
+    : (solveBySum(nonZeroAmounts) ?? solveByRate(amounts, row) ?? solveBySum(amounts));
 }
 
 export function solveBySize(prices: LabelledAmount[], row: TokenRow): Columns | null {

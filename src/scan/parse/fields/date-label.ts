@@ -26,7 +26,9 @@ function listLabelsAbove({ token, row }: PrintedDate, rows: TokenRow[]): Keyword
   for (const rowAbove of rows.slice(Math.max(0, row.index - 2), row.index).reverse()) {
     const cells = rowAbove.cells.filter((cell) => getHorizontalGap(row, token, rowAbove, cell) < 0);
     if (cells.length === 0) continue;
-    const isHeading = rowAbove.dates.length === 0 && !hasConcept(rowAbove.keywords, 'itemColumn');
+    const isHeading =
+      rowAbove.dates.every(({ end }) => cells.every(({ start }) => end < start)) &&
+      !hasConcept(rowAbove.keywords, 'itemColumn');
     if (!isHeading) return [];
     return cells.map((cell) => [
       ...listWrappedKeywords(cell, rowAbove, rows),
@@ -36,7 +38,7 @@ function listLabelsAbove({ token, row }: PrintedDate, rows: TokenRow[]): Keyword
   return [];
 }
 
-/** The keywords before the date in its cell, else to its left, else above it. */
+/** The keywords in the date's cell, else an issue-date heading, else those to its left or above. */
 export function findDateLabel(date: PrintedDate, rows: TokenRow[]): Keyword[] {
   const { token, row } = date;
   const previousDateEnd = row.dates.findLast(({ end }) => end <= token.start)?.end ?? 0;
@@ -48,7 +50,9 @@ export function findDateLabel(date: PrintedDate, rows: TokenRow[]): Keyword[] {
       selectKeywords(row, { start: Math.max(cell.start, previousDateEnd), end: token.start }),
     );
   const isTillStamp = row.hasTime && row.dates.length === 1;
-  const labels = [...labelsBefore, ...(isTillStamp ? [] : listLabelsAbove(date, rows))];
+  const labelsAbove = isTillStamp ? [] : listLabelsAbove(date, rows);
+  const [ownLabel = [], ...labelsToLeft] = labelsBefore;
+  const labels = [ownLabel, ...labelsAbove.filter(namesIssueDate), ...labelsToLeft, ...labelsAbove];
   return labels.find((label) => hasConcept(label, ...LABEL_CONCEPTS)) ?? [];
 }
 

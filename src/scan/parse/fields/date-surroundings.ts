@@ -56,3 +56,13 @@ export function isPrintHeader({ row, token }: PrintedDate, rows: TokenRow[]): bo
   const isFirstRow = rows[row.index - 1]?.pageIndex !== row.pageIndex;
   return isFirstRow && token.start === 0 && /^, \d\d?:/.test(row.text.slice(token.end));
 }
+
+/** The label is `Date` alone, and not `Contract date`. */
+export function hasUnqualifiedLabel({ row, label }: LabelledDate): boolean {
+  const dateWord = findKeyword(label, 'date');
+  if (!dateWord || !row.keywords.includes(dateWord)) return false;
+  return row.cells.some(
+    ({ start, end }) =>
+      start === dateWord.start && countLetters(row.foldedText.slice(dateWord.end, end)) === 0,
+  );
+}

@@ -17,6 +17,7 @@ import { resolveDates, type PrintedDate } from './date-order';
 import {
   countCellLetters,
   followsDocumentNumber,
+  hasUnqualifiedLabel,
   isDateline,
   isInRange,
   isPrintHeader,
@@ -73,6 +74,7 @@ const findEvidence = defineFeatures<Subject>('date', {
     2,
     ({ label }) => hasConcept(label, 'date') && !hasConcept(label, 'deadline', 'relatedDate'),
   ],
+  unqualifiedLabel: [1, hasUnqualifiedLabel],
   relatedLabel: [-0.7, ({ label }) => hasConcept(label, 'relatedDate')],
   deadlineLabel: [-9, ({ label }) => hasConcept(label, 'deadline') && !namesIssueDate(label)],
   titleInLabel: [

@@ -1,10 +1,10 @@
 import { defineFeatures, selectStrongest, type Evidence } from '../scoring/evidence';
 import { hasConcept } from '../tokens/keywords';
 import type { LabelledAmount } from './label-amounts';
-import { getAmounts, groupAmounts, isPrintedAs, isWellFormed, type Ledger } from './ledger';
-import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
+import { getAmounts, groupAmounts, isWellFormed, type Ledger } from './ledger';
+import type { Role } from './roles';
 import { listTaxParts, listTaxSums, type TaxSum } from './tax-parts';
-import { isTaxInGross, isTaxOnNet } from './tax-rates';
+import { findUnlabelledTaxes, isRateOfRowAbove, matchesOwnRate } from './tax-arithmetic';
 
 export interface TaxOption {
   value: number;
@@ -23,30 +23,7 @@ interface Subject {
 }
 
 const MAX_OPTION_COUNT = 8;
-const MAX_ROWS_BELOW_SUBTOTAL = 3;
 const TAX_ROLES: Role[] = ['taxTotal', 'tax', 'totalWithTax'];
-const BASE_ROLES: Role[] = ['subtotal', 'net', 'gross', 'amount', ...TOTAL_ROLES];
-
-/** rate × base = tax, with the rate in the tax's own row. */
-function matchesOwnRate({ value, row }: LabelledAmount, ledger: Ledger): boolean {
-  return row.rates.some((rate) =>
-    getAmounts(ledger, ...BASE_ROLES).some(
-      (base) => isTaxOnNet(value, base.value, rate) || isTaxInGross(value, base.value, rate),
-    ),
-  );
-}
-
-/** The same without any known label: the base is in the row above, and base + tax is printed. */
-function isRateOfRowAbove({ value, row }: LabelledAmount, ledger: Ledger): boolean {
-  return row.rates.some((rate) =>
-    getAmounts(ledger, 'unlabelled').some(
-      (base) =>
-        base.row.index === row.index - 1 &&
-        isTaxOnNet(value, base.value, rate) &&
-        ledger.amountsByValue.has(base.value + value),
-    ),
-  );
-}
 
 function hasAny(test: (amount: LabelledAmount, ledger: Ledger) => boolean) {
   return ({ amounts, ledger }: Subject) => amounts.some((amount) => test(amount, ledger));
@@ -165,35 +142,6 @@ const findEvidence = defineFeatures<Subject>('tax', {
     ({ amounts, sum, allParts }) => amounts.length === 0 && sum?.parts.length === allParts.length,
   ],
 });
-
-/** Amounts without a legible label that stand where a tax would, or beside a rate that fits. */
-function findUnlabelledTaxes(ledger: Ledger): LabelledAmount[] {
-  const subtotals = getAmounts(ledger, 'subtotal', 'net', 'netTotal');
-  const bridgesSubtotal = ({ value, row }: LabelledAmount) =>
-    subtotals.some((subtotal) => {
-      const rowGap = row.index - subtotal.row.index;
-      const isBelow = rowGap > 0 && rowGap <= MAX_ROWS_BELOW_SUBTOTAL;
-      return (
-        isBelow &&
-        isPrintedAs(ledger, subtotal.value + value, ...TOTAL_ROLES, ...PAYMENT_ROLES, 'unlabelled')
-      );
-    });
-  const unlabelledAmounts = ledger.amountsByRole.get('unlabelled') ?? [];
-  return [...unlabelledAmounts, ...getAmounts(ledger, 'net', 'total', 'amount')].filter(
-    (amount) => {
-      if (amount.origin === 'table') return false;
-      const isBesideTaxWord =
-        amount.form === 'exact' && hasConcept(amount.row.keywords, 'tax', 'including');
-      return (
-        isBesideTaxWord ||
-        (amount.value > 0 &&
-          (bridgesSubtotal(amount) ||
-            matchesOwnRate(amount, ledger) ||
-            isRateOfRowAbove(amount, ledger)))
-      );
-    },
-  );
-}
 
 /** The likeliest of the printed taxes and their sums, before the total is considered. */
 export function proposeTaxes(ledger: Ledger): TaxOption[] {

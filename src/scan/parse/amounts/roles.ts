@@ -60,7 +60,7 @@ function classifyTaxLabel(label: Keyword[], tax: Keyword): Role {
   );
   if (including && hasConcept(wordsBefore, 'fee')) return 'fee';
   if (including && hasConcept(wordsBefore, 'discount')) return 'discount';
-  if (!including && hasConcept(wordsBefore, 'net')) return 'net';
+  if (!including && tax === label.at(-1) && hasConcept(wordsBefore, 'net')) return 'net';
   return hasConcept(label, 'total', 'finalTotal') && !including ? 'taxTotal' : 'tax';
 }
 

@@ -79,6 +79,14 @@ function isLabelledRowOfSums(prices: LabelledAmount[]): boolean {
   );
 }
 
+/** The sum row of a table with one rate repeats the base and the tax above it. */
+function isRepeatingSumRow(row: TokenRow, rows: TokenRow[]): boolean {
+  const rowAbove = rows[row.index - 1];
+  if (!rowAbove || !hasConcept(row.keywords, 'total')) return false;
+  const valuesAbove = getPrices(rowAbove).map(({ value }) => value);
+  return getPrices(row).every(({ value }) => valuesAbove.includes(value));
+}
+
 function findColumns(amounts: LabelledAmount[], row: TokenRow, rows: TokenRow[]): Columns | null {
   const prices = amounts.filter(({ form }) => form === 'exact');
   if (prices.length === 0 || prices.length > MAX_COLUMN_COUNT) return null;
@@ -98,11 +106,13 @@ function findColumns(amounts: LabelledAmount[], row: TokenRow, rows: TokenRow[])
     );
   }
   // Items can have the same arithmetic (price − discount = amount), but they come before the total.
-  const isBelowItems = [...listRowsAbove(row, rows), row].some(
-    (other) =>
-      hasConcept(other.keywords, 'total', 'finalTotal', 'subtotal', 'change') &&
-      getPrices(other).length > 0,
-  );
+  const endsItems = (other: TokenRow) =>
+    hasConcept(other.keywords, 'total', 'finalTotal', 'subtotal', 'change') &&
+    getPrices(other).length > 0;
+  const isBelowSum = listRowsAbove(row, rows).some(endsItems);
+  if (isBelowSum && isRepeatingSumRow(row, rows))
+    return solveBySum(prices) ?? solveBySize(prices, row);
+  const isBelowItems = isBelowSum || endsItems(row);
   if (isBelowItems)
     return row.rates.length > 0 ? solveByArithmetic(prices, row) : solveBySum(prices);
   return row.rates.length > 0 ? solveBySum(prices) : null;

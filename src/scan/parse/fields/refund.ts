@@ -1,3 +1,4 @@
+import { isTenderedLessChange } from '../amounts/arithmetic';
 import type { Ledger } from '../amounts/ledger';
 import { TOTAL_ROLES } from '../amounts/roles';
 import { countLetters } from '../layout/normalize-text';
@@ -23,7 +24,9 @@ function hasRefundTitle(row: TokenRow): boolean {
 
 /** Whether `total` was paid back: it is negative, labelled as a refund, or under such a title. */
 export function isRefundSlip(rows: TokenRow[], ledger: Ledger, total: number | undefined): boolean {
-  const amounts = total ? (ledger.amountsByValue.get(total) ?? []) : [];
+  // Change from a payment proves a purchase, even when OCR reads a speck as a minus sign.
+  if (!total || isTenderedLessChange(total, ledger)) return false;
+  const amounts = ledger.amountsByValue.get(total) ?? [];
   const totals = amounts.filter(({ role }) => TOTAL_ROLES.includes(role));
   const decidingAmounts = totals.length > 0 ? totals : amounts;
   if (decidingAmounts.length === 0) return false;

@@ -187,6 +187,11 @@ test.each([
 });
 
 test.each([
+  ['a speck is read as a minus sign', 'Total  41.50- / Cash  50.00 / Change  8.50'],
+  [
+    'the tax summary has lost its heading',
+    'Subtotal  39.15 / Total  41.50 / SR  39.15  2.35 / Total  39.15  2.35',
+  ],
   ['the rounded total has lost its label', 'Total  41.52 / Rounding  -0.02 / 41.50'],
   [
     'the total is misread and the change is 0.00',

@@ -25,14 +25,25 @@ for (const timezoneId of ['America/Vancouver', 'Asia/Tokyo', 'UTC']) {
     test.use({ timezoneId });
 
     test('1 January stays 1 January when a receipt is saved again', async ({ app }) => {
-      await app.open({ receipts: [{ date: '2026-01-01', status: 'draft' }] });
+      await app.open({
+        receipts: [
+          { date: '2026-01-01', status: 'draft' },
+          { store: 'Elm Books', date: '2025-12-31' },
+        ],
+      });
       await app.press(/Oak Hardware/);
+      await app.press('Edit');
       await app.press('Save');
+      await app.getButton('Edit').waitFor();
+      await app.page.getByLabel(/back$/i).click();
+      await expect(app.getText('January 2026')).toBeVisible();
       await app.press('Menu');
       await app.press('Export');
       const csv = await app.captureDownload(() => app.press('Export'));
 
-      expect(csv.bytes.toString()).toContain('"2026-01-01","Oak Hardware"');
+      expect(csv.bytes.toString().match(/^"\d[^,]+,[^,]+/gm)).toEqual([
+        '"2026-01-01","Oak Hardware"',
+      ]);
     });
   });
 }

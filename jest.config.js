@@ -49,7 +49,11 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts', '!**/src/phone/**'],
-      transform: { '\\.[cm]?[jt]sx?$': 'babel-jest' },
+      transform: {
+        // Only Babel hoists `jest.mock` calls.
+        '\\.test\\.ts$': 'babel-jest',
+        '\\.[cm]?[jt]sx?$': '<rootDir>/test/setup/esbuild-transformer.js',
+      },
       setupFilesAfterEnv: ['<rootDir>/test/setup/all-tests.ts'],
     },
     createPhoneProject('ios'),

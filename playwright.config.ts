@@ -21,7 +21,14 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     // With a camera present and no permission granted, the camera is denied.
-    launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--disable-gpu',
+        '--disable-software-rasterizer',
+      ],
+    },
     permissions: [],
   },
   webServer: {

@@ -5,6 +5,7 @@ test.each([
   ['Total KWD  3.275', 'KWD', 3275],
   ['Total  12,50 €', 'EUR', 1250],
   ['Total  £12.50', 'GBP', 1250],
+  ['Total  f12.50', 'GBP', 1250],
   ['Total  US$12.50', 'USD', 1250],
   ['Total  $12.50 / All amounts in USD', 'USD', 1250],
   ['Total  RM12.50', 'MYR', 1250],

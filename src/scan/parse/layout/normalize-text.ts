@@ -5,12 +5,14 @@ import { normalizeDigits } from '../../../model/normalize-digits';
 const MAX_LINE_LENGTH = 300;
 const NON_ASCII = /[^\t -~]/;
 const UNPRINTABLE = /[®™©]|(?!\s)[\p{Cc}\p{Cf}\p{Co}\p{Cs}]/gu;
+/** Lower case only: tills print a capital F as a tax flag. */
+const MISREAD_POUND_SIGN = /(?<=^|\s)f(?=\d+\.\d\d)/g;
 
 const foldedCharacters = new Map<string, string>();
 
-/** Truncates `text`, drops its unprintable characters and converts full-width forms to ASCII. */
+/** Truncates `text`, drops unprintable characters, and normalises pound signs and full-width forms. */
 export function cleanLine(text: string): string {
-  const line = text.trim().slice(0, MAX_LINE_LENGTH);
+  const line = text.trim().slice(0, MAX_LINE_LENGTH).replace(MISREAD_POUND_SIGN, '£');
   if (!NON_ASCII.test(line)) return line;
   const printableText = line
     .replace(UNPRINTABLE, '')

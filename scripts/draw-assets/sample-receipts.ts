@@ -52,7 +52,7 @@ const SAMPLE_RECEIPTS: SampleReceipt[] = [
       '1 Porridge\t5.40',
       RULE,
       '<b>Total\t£16.20</b>',
-      'Card\t£16.20',
+      'Card\tGBP 16.20',
       '',
       'Net\t13.50',
       'VAT 20%\t2.70',

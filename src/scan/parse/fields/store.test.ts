@@ -32,6 +32,18 @@ test.each([
   ['Brindle / Riverside Shopping Center', 'Brindle'],
   ['Brindle / Store Manager Ada Moss', 'Brindle'],
   ['Tell us how we did and / win a gift card / ^Brindle', 'Brindle'],
+  ['SUNRISE / CAR WASH', 'SUNRISE CAR WASH'],
+  ['Landgasthof / Sonnenhof', 'Landgasthof Sonnenhof'],
+  ['SINAR JATI PERKAKASAN / (KLANG) SDN BHD', 'SINAR JATI PERKAKASAN (KLANG) SDN BHD'],
+  ['Thai Kitchen', 'Thai Kitchen'],
+  ['Brindle / New York', 'Brindle'],
+  ['Brindle / Covent Garden', 'Brindle'],
+  ['Brindle / Breakfast Lunch Dinner', 'Brindle'],
+  ['BRINDLE / A Unit of Fenwick Foods Pvt. Ltd.', 'BRINDLE'],
+  ['Fenwick Foods Ltd t/a The Hungry Fox', 'The Hungry Fox'],
+  ['Fenwick Holdings LLC dba Hungry Fox', 'Hungry Fox'],
+  ['^Harbcr Lcft / Harbor Loft', 'Harbor Loft'],
+  ['Sklep "Malinowy Sad"', 'Sklep "Malinowy Sad"'],
 ])('the heading "%s" names %s', (heading, store) => {
   expect(readRows(`${heading} / ${ADDRESS} / ${PURCHASE}`).store?.value).toBe(store);
 });
@@ -45,6 +57,50 @@ test.each([
 ])('without a heading, the foot "%s" names %s', (foot, store) => {
   expect(readRows(`${ADDRESS} / ${PURCHASE} /  / ${foot}`).store?.value).toBe(store);
 });
+
+describe('a listed brand', () => {
+  const readStore = (heading, foot = '') =>
+    readRows(`${heading} / ${ADDRESS} / ${PURCHASE} /  / ${foot}`).store?.value;
+
+  test('is preferred to the line above it', () => {
+    expect(readStore('Millbrook / Walgreens')).toBe('Walgreens');
+  });
+
+  test('is joined when its logo has two lines', () => {
+    expect(readStore('Panda / ^Express')).toBe('Panda Express');
+  });
+
+  test('loses the spaces that OCR put into it', () => {
+    expect(readStore('Wa lgre ens')).toBe('Walgreens');
+  });
+
+  test('gets its spaces when it is read from a web address', () => {
+    expect(readStore('WELCOME', 'www.pandaexpress.com')).toBe('Panda Express');
+  });
+
+  test('does not replace a name that resembles it', () => {
+    expect(readStore('Burger Ring')).toBe('Burger Ring');
+  });
+
+  test.each(['Apple Valley Feed', 'Golden Dragon Express'])('is not cut out of %s', (name) => {
+    expect(readStore(name)).toBe(name);
+  });
+
+  test('is not the store when it is a landmark', () => {
+    expect(readStore('Brindle / Next to Walgreens')).toBe('Brindle');
+  });
+
+  test('is not the store when it is advertised at the foot', () => {
+    expect(readStore('Brindle', 'Win a Starbucks gift card')).toBe('Brindle');
+  });
+});
+
+test.each(['TEL 03-5555-0100', 'Phone No. (503) 555-0142', 'MAR IB NOVEMBRE 2025'])(
+  'the line "%s" is no store',
+  (line) => {
+    expect(readRows(`${line} / TAX  3.50 / TOTAL  42.50`).store).toBeNull();
+  },
+);
 
 test('a receipt that names no one has no store', () => {
   expect(readRows('WELCOME / TAX  3.50 / TOTAL  42.50').store).toBeNull();

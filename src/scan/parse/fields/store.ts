@@ -10,7 +10,9 @@ import {
   type RankedCandidate,
   type Thresholds,
 } from '../scoring/rank-proposals';
+import { findBrandEvidence } from '../store/brand-evidence';
 import { extractName, shortenName } from '../store/extract-name';
+import { findBrands, isBrand, joinSplitBrand } from '../store/find-brands';
 import { isStreetLine } from '../store/line-kinds';
 import {
   createName,
@@ -54,6 +56,7 @@ function isWorthScoring(name: Name, page: PageSummary): boolean {
   if (isPricedRow(row)) return false;
   return (
     hasLegalSuffix(name) ||
+    isBrand(name) ||
     hasConcept(name.keywords, 'businessType') ||
     resemblesDomain({ name, page }) ||
     (below !== undefined && isStreetLine(below))
@@ -70,14 +73,20 @@ function createCandidate({ text, lines, firstLine }: Name): Candidate<string> {
   return { value: text, source };
 }
 
-function proposeName(name: Name, page: PageSummary): Proposal<string> {
+function proposeName(name: Name, page: PageSummary, brands: Name[]): Proposal<string> {
+  const joinedName = joinSplitBrand(name);
   const evidence = [
-    ...findWordingEvidence(name),
+    ...findWordingEvidence(joinedName),
     ...findPlacementEvidence({ name, page }),
     ...findMentionEvidence({ name, page }),
+    ...findBrandEvidence({ name, brands }),
     ...(page.isInvoiceWide ? findInvoiceEvidence({ name, page }) : []),
   ];
-  return { candidate: createCandidate(name), evidence };
+  return { candidate: createCandidate(joinedName), evidence };
+}
+
+function removeRepeats(names: Name[]): Name[] {
+  return names.filter((name) => names.find(({ key }) => key === name.key) === name);
 }
 
 export function proposeStores(rows: TokenRow[]): Proposal<string>[] {
@@ -98,21 +107,24 @@ export function proposeStores(rows: TokenRow[]): Proposal<string>[] {
   const page = summarizePage(segments, plainNames, domainNames);
 
   const fullNames = lineNames.filter((name) => isWorthScoring(name, page));
-  const names = [
+  const printedNames = [
     ...fullNames,
     ...fullNames
       .flatMap(({ firstLine }) => shortenName(firstLine, domainKeys))
       .map((line) => createName(line)),
     ...listWrappedNames(fullNames, textNames),
   ];
-  const domainProposals = domainNames
-    .filter(({ key }, index) => domainKeys.indexOf(key) === index)
-    .map((name) => ({
-      candidate: createCandidate(name),
-      evidence: findDomainEvidence({ name, page }),
-    }));
+  const brands = findBrands(lineNames, printedNames, page);
+  const otherBrands = removeRepeats(brands).filter(
+    ({ key }) => !printedNames.some((name) => name.key === key),
+  );
+  const names = [...printedNames, ...otherBrands];
+  const domainProposals = removeRepeats(domainNames).map((name) => ({
+    candidate: createCandidate(name),
+    evidence: findDomainEvidence({ name, page }),
+  }));
   return [
-    ...names.map((name) => proposeName(name, page)),
+    ...names.map((name) => proposeName(name, page, brands)),
     ...domainProposals,
     proposeAbsence('store', 0.5),
   ];

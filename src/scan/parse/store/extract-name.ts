@@ -27,7 +27,8 @@ const NAME_ENDINGS = [
   /!(?![a-z])/,
 ];
 /** What may follow a name: a place, a number, a remark or the next cell. */
-const POSSIBLE_ENDING = /,|\s[-@|/]\s|\s?[(:]|\s(?=\d+\b)|\t/g;
+const POSSIBLE_ENDING = /,|\s[-@|/]\s|\s?[(:]|\s"|\s(?=\d+\b)|\t/g;
+const OWNER_BEFORE_TRADE_NAME = /^.*\b(?:t\/a|d\/?b\/?a|trading as)[\s:]+(?=\w)/;
 const LEADING_DECORATION =
   /^(?:(?:#|store\W{1,2}|0)\d+\s|\d{5,}\s|(?:copyright )?20\d\d\s|[^a-z\d&(\u0370-\u1fff\u3040-\ud7ff])+/;
 const TRAILING_DECORATION = /\s[^a-z\d&\u0370-\ud7ff]+$|[^a-z\d).&\u0370-\u1fff\u3040-\ud7ff]+$/;
@@ -37,7 +38,8 @@ function findNameStart(segment: Segment): number {
   const label = findKeyword(segment.keywords, 'storeIntro') ?? findPartyLabel(segment, 'seller');
   const start = Math.min(label?.end ?? segment.start, segment.end);
   const text = segment.row.foldedText.slice(start, segment.end);
-  return start + (LEADING_DECORATION.exec(text)?.[0].length ?? 0);
+  const prefix = OWNER_BEFORE_TRADE_NAME.exec(text) ?? LEADING_DECORATION.exec(text);
+  return start + (prefix?.[0].length ?? 0);
 }
 
 function findNameEnd(segment: Segment, start: number): number {
@@ -66,7 +68,8 @@ function tidyName(text: string): string {
     .replace(/(?<=[A-Z])[01](?=[A-Z])/g, (digit) => (digit === '0' ? 'O' : 'I'))
     .replace(/(?<=[A-Za-z])[01](?=[a-z])/g, (digit) => (digit === '0' ? 'o' : 'l'))
     .replace(/(?<=[^\s.]{5})\.+$/, '')
-    .replace(/^\(([^()]*)\)$|^([^()]*)\)$/, '$1$2');
+    .replace(/^\(([^()]*)\)$|^([^()]*)\)$/, '$1$2')
+    .replace(/^[^"]*"[^"]*$/, '$&"');
 }
 
 export function truncateName(name: string): string {
@@ -76,7 +79,11 @@ export function truncateName(name: string): string {
     .trim();
 }
 
-function createNameLine(segment: Segment, span: Span, isShortened: boolean): NameLine | null {
+export function createNameLine(
+  segment: Segment,
+  span: Span,
+  isShortened: boolean,
+): NameLine | null {
   const { row } = segment;
   const { start } = span;
   const foldedName = row.foldedText.slice(start, span.end).replace(TRAILING_DECORATION, '');
@@ -86,8 +93,15 @@ function createNameLine(segment: Segment, span: Span, isShortened: boolean): Nam
   return { segment, start, end, text, keywords: selectKeywords(row, { start, end }), isShortened };
 }
 
+/** Whether `segment` starts like `TEL 03-5555-0100`. */
+function startsWithLabelledNumber({ row, start, end, keywords }: Segment): boolean {
+  const label = findKeyword(keywords, 'contact');
+  return label?.start === start && /^\W*(?:no\W*)?\d\d/.test(row.foldedText.slice(label.end, end));
+}
+
 /** Strips greetings, labels, branch numbers and decoration. Null when no word remains. */
 export function extractName(segment: Segment): NameLine | null {
+  if (startsWithLabelledNumber(segment)) return null;
   const start = findNameStart(segment);
   return createNameLine(segment, { start, end: findNameEnd(segment, start) }, false);
 }

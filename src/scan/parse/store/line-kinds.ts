@@ -1,3 +1,4 @@
+import { createTextKey } from '../layout/normalize-text';
 import { hasConcept } from '../tokens/keywords';
 import { LANGUAGES } from '../words/languages';
 import { splitList } from '../words/word-list';
@@ -12,10 +13,20 @@ const HOUSE_NUMBER = /^(?:no\W{0,2}\d|\d{2,6}[a-z]?[\s,-]+[a-z\d])/;
 const POSTAL_LINE =
   /[a-z][\s.,]{1,2}\d{5}(?:-\d{4})?$|\b\d{4,5}\s[a-z]{3}|\b[a-z]{1,2}\d[a-z\d]?\s\d[a-z][a-z\d]\b|, ?[a-z]{2}\.?$|\b(?:nsw|vic|qld|wa|sa|tas|act)\W{1,2}\d{4}$/;
 const PHONE_NUMBER = /\d{2,4}[\s).-]{1,2}\d{3,4}[\s.-]?\d{4}|\+\d\d|(?:\d\d[ .]){4}/;
-const WEB_ADDRESS = /ww[w.]|[a-z] ?@ ?[a-z]+\.|\. ?(?:com|net|org)[/.]\w/;
+const WEB_ADDRESS = /ww[w.]|[a-z\d] ?@ ?[a-z]+\.|\. ?(?:com|net|org)[/.]\w/;
+
+const MONTH_KEYS = LANGUAGES.flatMap(({ months }) => months?.split(/[\s,]+/) ?? []).map(
+  createTextKey,
+);
+const MONTH_AND_YEAR = new RegExp(`(?:${MONTH_KEYS.join('|')})20\\d\\d`);
+
+/** Also true of a date whose day OCR misread, which is no date token. */
+export function hasMonthAndYear(foldedText: string): boolean {
+  return foldedText.includes('20') && MONTH_AND_YEAR.test(createTextKey(foldedText));
+}
 
 export function isStreetLine({ foldedText, keywords }: Text): boolean {
-  if (!/\d/.test(foldedText)) return false;
+  if (!/\d/.test(foldedText) || !/[a-z]{2}/.test(foldedText)) return false;
   return (
     hasConcept(keywords, 'street') ||
     HOUSE_NUMBER.test(foldedText) ||

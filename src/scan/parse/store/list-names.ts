@@ -3,7 +3,7 @@ import { hasConcept, type Keyword } from '../tokens/keywords';
 import { getPrices, type TokenRow } from '../tokens/tokenize-rows';
 import type { Concept } from '../words/word-list';
 import { extractName, truncateName, type NameLine } from './extract-name';
-import { isAddressLine, isContactLine, isRegistrationLine } from './line-kinds';
+import { hasMonthAndYear, isAddressLine, isContactLine, isRegistrationLine } from './line-kinds';
 import { getLineDistance, type Segment } from './segments';
 
 /** A possible name of the store, on one line or wrapped over several. */
@@ -67,7 +67,9 @@ export function precedesOutro({ segment, end }: NameLine): boolean {
 export function hasTransactionData({ row, start, end, foldedText }: Segment): boolean {
   const tokens = [...row.dates, ...getPrices(row)];
   return (
-    tokens.some((token) => token.start >= start && token.start < end) || /\d:\d\d/.test(foldedText)
+    tokens.some((token) => token.start >= start && token.start < end) ||
+    /\d:\d\d/.test(foldedText) ||
+    hasMonthAndYear(foldedText)
   );
 }
 

@@ -2,12 +2,16 @@ import leven from 'leven';
 import { countLetters, createTextKey } from '../layout/normalize-text';
 import { defineFeatures } from '../scoring/evidence';
 import { hasConcept } from '../tokens/keywords';
-import { followsIntro, precedesOutro } from './list-names';
+import { isBrandKey } from './brand-list';
+import { followsIntro, precedesOutro, type Name } from './list-names';
 import type { NameOnPage } from './page-summary';
 import { followsPartyLabel, isInCustomerBlock } from './parties';
+import { getGenericLength, hasLegalSuffix } from './wording-evidence';
 
 const MIN_MATCH_LENGTH = 4;
 const START_LENGTH = 7;
+const LOGO_LINE_COUNT = 2;
+const MIN_LOGO_HEIGHT_RATIO = 1.2;
 
 function findMentions({ name, page }: NameOnPage, text: string) {
   if (countLetters(text) < MIN_MATCH_LENGTH - 1) return [];
@@ -98,11 +102,42 @@ function isMisspelled(subject: NameOnPage): boolean {
   return !plainKeys.includes(name.key) && plainKeys.some((key) => isMisspellingOf(name.key, key));
 }
 
+function isAbove(upper: Name, lower: Name): boolean {
+  return upper.lastLine.segment.row.index < lower.firstLine.segment.row.index;
+}
+
+/** Whether the name repeats, in plain type, a logo that OCR read partly or wrongly. */
+function restatesLogo({ name, page }: NameOnPage): boolean {
+  return (
+    name.lines.length === 1 &&
+    page.leadingNames
+      .slice(0, LOGO_LINE_COUNT)
+      .filter((logo) => isAbove(logo, name) && logo.key !== name.key && !hasLegalSuffix(logo))
+      .filter(
+        (logo) =>
+          logo.firstLine.segment.height > MIN_LOGO_HEIGHT_RATIO * name.firstLine.segment.height,
+      )
+      .some((logo) => name.key.indexOf(logo.key) > 0 || isMisspellingOf(logo.key, name.key))
+  );
+}
+
+/** Whether a line of the heading continues the name, with a word such as "Pizza" or up to "Ltd". */
+function abbreviatesHeading({ name, page }: NameOnPage): boolean {
+  return page.leadingNames.some((heading) => {
+    const addedLength = heading.key.length - name.key.length;
+    if (addedLength === 0 || !heading.key.startsWith(name.key)) return false;
+    const addsLegalSuffix = hasLegalSuffix(heading) && !hasLegalSuffix(name);
+    return addsLegalSuffix || addedLength <= getGenericLength(heading.firstLine);
+  });
+}
+
 /** What the rest of the receipt says about a name. */
 export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
   afterIntro: [4, ({ name }) => followsIntro(name.firstLine)],
   beforeOutro: [3.5, ({ name }) => precedesOutro(name.lastLine)],
   town: [-3.2, isTown],
+  restatesLogo: [1.5, restatesLogo],
+  abbreviatesHeading: [-1.2, abbreviatesHeading],
   misspelled: [-2, isMisspelled],
   resemblesIntroduced: [
     1,
@@ -131,6 +166,7 @@ export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
     -2.5,
     (subject) =>
       subject.name.lines.length > 1 &&
+      countMentions(subject, subject.name.key) === 0 &&
       findMentions(subject, createTextKey(subject.name.lastLine.text)).some(
         ({ isAddress }) => isAddress,
       ),
@@ -139,6 +175,7 @@ export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
   incomplete: [-2, isIncomplete],
   equalsDomain: [1.5, (subject) => listDomainKeys(subject).includes(subject.name.key)],
   resemblesDomain: [2.5, resemblesDomain],
+  invoiceDomain: [1.5, (subject) => subject.page.isInvoiceWide && resemblesDomain(subject)],
   containsDomain: [
     1,
     (subject) =>
@@ -159,6 +196,7 @@ export const findDomainEvidence = defineFeatures<NameOnPage>('domain', {
         isMisspellingOf(createTextKey(foldedText), name.key),
       ),
   ],
+  brand: [1.5, ({ name }) => isBrandKey(name.key)],
   email: [-1, ({ name }) => name.firstLine.segment.foldedText.includes('@')],
   mentioned: [1.5, (subject) => countMentions(subject, subject.name.key) > 0],
   thirdParty: [-3, ({ name }) => hasConcept(name.firstLine.segment.keywords, 'thirdParty')],

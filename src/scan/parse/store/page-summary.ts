@@ -29,8 +29,9 @@ export function summarizePage(segments: Segment[], plainNames: Name[], domainNam
     segments.map((line) => (line.right - line.left) / line.foldedText.length),
   );
   const wordNames = plainNames.filter(({ foldedText }) =>
-    /[a-z]{3}|[a-z][&.][a-z]|[^ -~]{2}/.test(foldedText),
+    /[a-z]{3}|[a-z] ?[&.] ?[a-z]|[^ -~]{2}/.test(foldedText),
   );
+  const leadingNames = wordNames.slice(0, LEADING_NAME_COUNT);
   const listKeys = (test: (name: Name) => boolean) => plainNames.filter(test).map(({ key }) => key);
   const pricedRows = segments.map(({ row }) => row).filter(isPricedRow);
   const firstPriceRowIndex = pricedRows[0]?.index ?? Infinity;
@@ -45,9 +46,8 @@ export function summarizePage(segments: Segment[], plainNames: Name[], domainNam
     width: right - left,
     isInvoiceWide: right - left > MIN_INVOICE_WIDTH * characterWidth,
     firstStreetRowIndex: segments.find(isStreetLine)?.row.index ?? Infinity,
-    leadingSegments: wordNames
-      .slice(0, LEADING_NAME_COUNT)
-      .map(({ firstLine }) => firstLine.segment),
+    leadingNames,
+    leadingSegments: leadingNames.map(({ firstLine }) => firstLine.segment),
     plainNameBySegment: new Map(plainNames.map((name) => [name.firstLine.segment, name])),
     /** The lines that can mention the store again. Items and web addresses are left out. */
     mentions: segments

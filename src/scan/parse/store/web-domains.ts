@@ -1,4 +1,5 @@
 import { createTextKey } from '../layout/normalize-text';
+import { getBrandName } from './brand-list';
 import type { NameLine } from './extract-name';
 import { isInCustomerBlock } from './parties';
 import type { Segment } from './segments';
@@ -12,7 +13,8 @@ const SOCIAL_PAGE = /(?<=(?:facebook|twitter|instagram) ?\. ?com ?\/ ?)[a-z][a-z
 /** Mail providers and social networks, whose names say nothing about the business. */
 const SHARED_DOMAINS = new Set(
   `gmail googlemail hotmail outlook live yahoo icloud aol gmx web protonmail facebook twitter
-  instagram youtube linkedin yelp tripadvisor example`.split(/\s+/),
+  instagram youtube linkedin yelp tripadvisor example bluewin seznam wanadoo libero rediffmail
+  btinternet`.split(/\s+/),
 );
 
 /** The names in the web and e-mail addresses of the business: `oakhardware` in oakhardware.com. */
@@ -25,10 +27,11 @@ export function findDomainNames(segments: Segment[]): NameLine[] {
       return [];
     const start = segment.start + match.index;
     const end = start + match[0].length;
-    const text = segment.row.text
+    const printedText = segment.row.text
       .slice(start, end)
       .replaceAll(' ', '')
       .replace(/^./, (letter) => letter.toUpperCase());
+    const text = getBrandName(createTextKey(printedText)) ?? printedText;
     return [{ segment, start, end, text, keywords: [], isShortened: false }];
   });
 }

@@ -3,7 +3,8 @@ import { defineFeatures } from '../scoring/evidence';
 import { hasConcept } from '../tokens/keywords';
 import type { NameLine } from './extract-name';
 import { isAddressLine, isContactLine, isRegistrationLine } from './line-kinds';
-import { getBoilerplateShare, hasTransactionData, type Name } from './list-names';
+import { createName, getBoilerplateShare, hasTransactionData, type Name } from './list-names';
+import { isCity } from './localities';
 
 function endsWithLegalSuffix({ keywords, end }: NameLine): boolean {
   return keywords.some((keyword) => {
@@ -22,14 +23,28 @@ function hasWordsAfterSuffix(name: Name): boolean {
   return hasLegalSuffix(name) && !hasConcept(lastWords, 'legalSuffix', 'businessType');
 }
 
-/** Whether the line has only words such as "Restaurant" and "Ltd", which name no one. */
-function isGenericLine({ keywords, text }: NameLine): boolean {
-  const genericLength = keywords
+/** The length of the line's words such as "Restaurant" and "Ltd", which name no one. */
+export function getGenericLength({ keywords }: NameLine): number {
+  return keywords
     .filter((keyword) =>
       hasConcept([keyword], 'businessType', 'descriptor', 'legalSuffix', 'country'),
     )
     .reduce((length, { start, end }) => length + end - start, 0);
-  return genericLength > 0 && genericLength >= createTextKey(text).length - 1;
+}
+
+export function isGenericLine(line: NameLine): boolean {
+  const genericLength = getGenericLength(line);
+  return genericLength > 0 && genericLength >= createTextKey(line.text).length - 1;
+}
+
+/** Several generic words can make a name, as in "Thai Kitchen". One cannot. */
+export function isGenericWord({ keywords, lines }: Name): boolean {
+  return keywords.length === 1 && lines.every(isGenericLine);
+}
+
+/** A line such as "Pizza - Pasta - Subs". */
+function isListOfGoods({ keywords }: NameLine): boolean {
+  return keywords.length > 2 && hasConcept(keywords.slice(-1), 'descriptor');
 }
 
 function hasUnevenLines({ lines }: Name): boolean {
@@ -48,7 +63,7 @@ function repeatsItself({ lines }: Name): boolean {
 }
 
 function hasConnector({ lines }: Name): boolean {
-  return /(?:&|\band|\bof|\bthe|\bde|\bla)\n|\n(?:&|and\b|of\b)/i.test(
+  return /(?:&|\band|\bof|\bthe|\bde|\bla)\n|\n(?:&|and\b|of\b|\(\w+\) \w)/i.test(
     lines.map(({ text }) => text).join('\n'),
   );
 }
@@ -73,7 +88,9 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
       ),
   ],
   businessType: [1.2, ({ keywords }) => hasConcept(keywords, 'businessType')],
-  genericOnly: [-4, ({ lines }) => lines.every(isGenericLine)],
+  genericWord: [-1.5, isGenericWord],
+  branchLabel: [-3, ({ key }) => /^(?:store|shop)\d+$/.test(key)],
+  genericOnly: [-2.8, ({ lines }) => lines.every(isGenericLine)],
   boilerplateShare: [-3, getBoilerplateShare],
   boilerplateOnly: [-3, (name) => getBoilerplateShare(name) > 0.85],
   title: [-2, ({ keywords }) => hasConcept(keywords, 'title')],
@@ -84,12 +101,14 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
     ({ keywords }) => Math.min(2, keywords.filter((word) => hasConcept([word], 'slogan')).length),
   ],
   thirdParty: [-2.5, ({ keywords }) => hasConcept(keywords, 'thirdParty')],
+  city: [-3, ({ key }) => isCity(key)],
   streetWord: [-1, ({ keywords }) => hasConcept(keywords, 'street')],
   address: [-3, isAddressLine],
   contact: [-2.5, isContactLine],
   registration: [-3, isRegistrationLine],
   transactionData: [-3, ({ firstLine }) => hasTransactionData(firstLine.segment)],
   colon: [-2, ({ text }) => text.includes(':')],
+  label: [-1.5, ({ lastLine: { segment, end } }) => /^\s?:/.test(segment.row.text.slice(end))],
   digitShare: [-3, ({ key }) => 1 - countLetters(key) / key.length],
   strayPunctuation: [-1, ({ text }) => /[=_~|\\<>[\]{}?;"$%*]/.test(text)],
   fragmentShare: [-1.5, getFragmentShare],
@@ -97,7 +116,7 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
   threeLetters: [-0.7, ({ key }) => /^\w{3}$/.test(key)],
   sentence: [-1.5, ({ key }) => key.length > 36],
   lowerCaseStart: [-1.2, ({ text }) => /^[a-z]/.test(text)],
-  parenthesized: [-1.5, ({ text }) => text.startsWith('(')],
+  parenthesized: [-1.5, ({ firstLine }) => firstLine.segment.foldedText.startsWith('(')],
   danglingConnector: [
     -2,
     ({ foldedText }) => /^(?:&|and |of )|(?:&| and| of|\bthe)$/.test(foldedText),
@@ -121,11 +140,11 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
   comma: [-1, (name) => name.text.includes(',') && !hasLegalSuffix(name)],
   webEnding: [-2, ({ foldedText }) => /\. ?(?:com|net|org)\b/.test(foldedText)],
   possessive: [1, ({ foldedText }) => /[a-z] ?' ?s\b/.test(foldedText)],
-  singleWord: [-0.3, ({ text }) => !text.includes(' ')],
-  upperCase: [0.3, ({ text }) => !/[a-z]/.test(text)],
+  shortWord: [-0.6, ({ text }) => /^\S{1,5}$/.test(text)],
+  upperCase: [0.3, ({ lines }) => lines.every(({ text }) => !/[a-z]/.test(text))],
   erraticCase: [
     -1,
-    ({ text }) => /[A-Z]{2}[a-z]|[a-z][A-Z]{2}|\b[a-z][A-Z]|[a-z][A-Z]\b/.test(text),
+    ({ text }) => /[A-Z]{2}[a-z]|[a-z][A-Z]{2}|\b[a-z][A-Z]|[a-z][A-Z]\b(?<!mbH)/.test(text),
   ],
   lowerCaseWords: [-1, ({ text }) => (text.match(/ [a-z]{3}/g) ?? []).length > 1],
   wrappedBoilerplate: [
@@ -149,14 +168,26 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
   wrappedUnevenly: [-1, hasUnevenLines],
   wrappedRepeat: [-3, repeatsItself],
   wrappedAtConnector: [2, hasConnector],
-  wrappedGenericEnd: [1.5, ({ lines, lastLine }) => lines.length > 1 && isGenericLine(lastLine)],
+  wrappedGenericEnd: [
+    1.5,
+    ({ lines, lastLine }) =>
+      lines.length > 1 && isGenericLine(lastLine) && !isListOfGoods(lastLine),
+  ],
+  wrappedGenericStart: [
+    1,
+    ({ lines, firstLine }) => lines.length > 1 && isGenericWord(createName(firstLine)),
+  ],
   wrappedSingleWords: [
     1,
     ({ lines }) => lines.length > 1 && lines.every(({ text }) => text.length <= 10),
   ],
   wrappedAfterSuffix: [-3, ({ lines }) => lines.slice(0, -1).some(endsWithLegalSuffix)],
   wrappedBeforeFullName: [
-    -1.5,
-    (name) => name.lines.length > 1 && hasLegalSuffix(name) && name.lastLine.text.length > 20,
+    -3,
+    (name) =>
+      name.lines.length > 1 &&
+      hasLegalSuffix(name) &&
+      name.lastLine.text.length > 20 &&
+      !hasConnector(name),
   ],
 });

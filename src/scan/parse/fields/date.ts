@@ -74,7 +74,7 @@ const findEvidence = defineFeatures<Subject>('date', {
     2,
     ({ label }) => hasConcept(label, 'date') && !hasConcept(label, 'deadline', 'relatedDate'),
   ],
-  unqualifiedLabel: [1, hasUnqualifiedLabel],
+  unqualifiedLabel: [2.2, hasUnqualifiedLabel],
   relatedLabel: [-0.7, ({ label }) => hasConcept(label, 'relatedDate')],
   deadlineLabel: [-9, ({ label }) => hasConcept(label, 'deadline') && !namesIssueDate(label)],
   titleInLabel: [
@@ -98,7 +98,7 @@ const findEvidence = defineFeatures<Subject>('date', {
   lastOfStay: [1, isLastOfStay],
   besidePrice: [-1.5, ({ row }) => getPrices(row).length > 0],
   inSentence: [-1, (subject) => countCellLetters(subject) > 22],
-  midSentence: [-2, ({ row, token }) => /^(?: [a-z]+){4}/.test(row.text.slice(token.end))],
+  midSentence: [-3.5, ({ row, token }) => /^(?: [a-z]+){4}/.test(row.text.slice(token.end))],
   inRange: [-2, isInRange],
   fullYear: [0.7, ({ token }) => token.hasFullYear],
   monthName: [0.7, ({ token }) => token.hasMonthName],

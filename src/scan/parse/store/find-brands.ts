@@ -4,7 +4,7 @@ import { findBrandSpan, getBrandName, isBrandKey } from './brand-list';
 import { createNameLine } from './extract-name';
 import { isAddressLine, isRegistrationLine } from './line-kinds';
 import { createName, getBoilerplateShare, isPricedRow, type Name } from './list-names';
-import { isCity } from './localities';
+import { isCity } from './cities';
 import type { PageSummary } from './page-summary';
 import { listNeighbors } from './segments';
 import { hasLegalSuffix, isGenericWord } from './wording-evidence';
@@ -71,14 +71,17 @@ function extractBrands(lineNames: Name[], page: PageSummary): Name[] {
     brands.some((other) => other !== brand && other.key === brand.key);
   // A short first word that matches once, as in "Moss Design", matches by chance.
   return brands.filter(
-    (brand) => !brand.firstLine.isShortened || isDistinctive(brand) || isRepeated(brand),
+    (brand) =>
+      !brand.firstLine.isShortened ||
+      (isDistinctive(brand) && !page.isInvoiceWide) ||
+      isRepeated(brand),
   );
 }
 
 /** The brands within `lineNames`, and those of `candidates` that are brands. */
 export function findBrands(lineNames: Name[], candidates: Name[], page: PageSummary): Name[] {
-  // These name their seller in full, and a brand may be its landlord, its goods or its customer.
-  if (page.isInvoiceWide || page.leadingNames.some(isRegisteredBusiness)) return [];
+  // A registered business is named well enough, and a brand may be its landlord or its goods.
+  if (page.leadingNames.some(isRegisteredBusiness)) return [];
   return [...extractBrands(lineNames, page), ...candidates.filter(isBrand)];
 }
 

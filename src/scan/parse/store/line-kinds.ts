@@ -26,7 +26,7 @@ export function hasMonthAndYear(foldedText: string): boolean {
 }
 
 export function isStreetLine({ foldedText, keywords }: Text): boolean {
-  if (!/\d/.test(foldedText) || !/[a-z]{2}/.test(foldedText)) return false;
+  if (!/\d/.test(foldedText) || !/[a-z]/.test(foldedText)) return false;
   return (
     hasConcept(keywords, 'street') ||
     HOUSE_NUMBER.test(foldedText) ||

@@ -95,13 +95,6 @@ function isMisspellingOf(key: string, rightKey: string): boolean {
   );
 }
 
-/** Logos are misread more often than the plain type of a greeting or a web address. */
-function isMisspelled(subject: NameOnPage): boolean {
-  const { name, page } = subject;
-  const plainKeys = [...listDomainKeys(subject), ...page.introducedKeys];
-  return !plainKeys.includes(name.key) && plainKeys.some((key) => isMisspellingOf(name.key, key));
-}
-
 function isAbove(upper: Name, lower: Name): boolean {
   return upper.lastLine.segment.row.index < lower.firstLine.segment.row.index;
 }
@@ -138,7 +131,6 @@ export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
   town: [-3.2, isTown],
   restatesLogo: [1.5, restatesLogo],
   abbreviatesHeading: [-1.2, abbreviatesHeading],
-  misspelled: [-2, isMisspelled],
   resemblesIntroduced: [
     1,
     ({ name, page }) =>

@@ -1,9 +1,7 @@
-import { createTextKey } from '../layout/normalize-text';
 import { defineFeatures } from '../scoring/evidence';
 import { hasConcept, selectKeywords } from '../tokens/keywords';
 import { isAddressLine, isContactLine, isRegistrationLine, isStreetLine } from './line-kinds';
 import { isPricedRow, isWrappable, type Name } from './list-names';
-import { isLocality } from './localities';
 import type { NameOnPage } from './page-summary';
 import { listBlockBelow } from './parties';
 import { listNeighbors, type Segment } from './segments';
@@ -66,15 +64,6 @@ function describesLineAbove({ name, page }: NameOnPage): boolean {
   return hasConcept(name.keywords, 'businessType', 'descriptor') && !hasLegalSuffix(name);
 }
 
-/** A line such as "Riverside Park", under the first line of the heading. */
-function endsWithBranchLine({ name: { lastLine }, page }: NameOnPage): boolean {
-  return (
-    page.leadingSegments.indexOf(lastLine.segment) > 0 &&
-    !hasConcept(lastLine.keywords, 'businessType') &&
-    isLocality(createTextKey(lastLine.text))
-  );
-}
-
 function hasBusinessDetails({ name }: NameOnPage): boolean {
   return [
     getTextAfter(name),
@@ -130,7 +119,6 @@ export const findPlacementEvidence = defineFeatures<NameOnPage>('store', {
       isOneLogo(subject, subject.name.lastLine.segment, subject.name.lastLine.segment.below),
   ],
   describesLineAbove: [-2, describesLineAbove],
-  branchLine: [-1.2, endsWithBranchLine],
   numberedName: [
     2.5,
     (subject) =>

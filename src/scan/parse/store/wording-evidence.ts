@@ -4,7 +4,7 @@ import { hasConcept } from '../tokens/keywords';
 import type { NameLine } from './extract-name';
 import { isAddressLine, isContactLine, isRegistrationLine } from './line-kinds';
 import { createName, getBoilerplateShare, hasTransactionData, type Name } from './list-names';
-import { isCity } from './localities';
+import { isCity } from './cities';
 
 function endsWithLegalSuffix({ keywords, end }: NameLine): boolean {
   return keywords.some((keyword) => {
@@ -116,7 +116,7 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
   threeLetters: [-0.7, ({ key }) => /^\w{3}$/.test(key)],
   sentence: [-1.5, ({ key }) => key.length > 36],
   lowerCaseStart: [-1.2, ({ text }) => /^[a-z]/.test(text)],
-  parenthesized: [-1.5, ({ firstLine }) => firstLine.segment.foldedText.startsWith('(')],
+  parenthesized: [-1.5, ({ text }) => text.startsWith('(')],
   danglingConnector: [
     -2,
     ({ foldedText }) => /^(?:&|and |of )|(?:&| and| of|\bthe)$/.test(foldedText),

@@ -15,14 +15,6 @@ const CITY_KEYS = new Set(
     brisbane, perth, auckland, cape town, johannesburg`).map(createTextKey),
 );
 
-const DISTRICT_ENDING =
-  /(?:town|cent(?:re|er)|city|village|airport|bahnhof|flughafen|hills?|heights|beach|valley|park|gardens?)$/;
-
 export function isCity(key: string): boolean {
   return CITY_KEYS.has(key);
-}
-
-/** Whether `key` can name a branch by its locality: "Downtown", "Bern Bahnhof". */
-export function isLocality(key: string): boolean {
-  return isCity(key) || DISTRICT_ENDING.test(key);
 }

@@ -101,6 +101,21 @@ test.each(['TEL 03-5555-0100', 'Phone No. (503) 555-0142', 'MAR IB NOVEMBRE 2025
   },
 );
 
+test('the seller in the footer of an invoice is preferred to the addressee', () => {
+  const rows = [
+    ['Moss Design GmbH', 'Rechnungsnummer 12'],
+    ['Hauptstr. 3', 'Datum 04.03.2026'],
+    ['10115 Berlin', ''],
+    ['Gesamtbetrag', '100,00'],
+    ['Zahlbar innerhalb von 14 Tagen', ''],
+    ['', ''],
+    ['Kranich Hosting GmbH', 'USt-IdNr. DE123456789'],
+    ['Lindenstr. 12', 'IBAN DE00 1234'],
+  ];
+  const text = rows.map(([left, right]) => left.padEnd(62) + right).join(' / ');
+  expect(readRows(text).store.value).toBe('Kranich Hosting GmbH');
+});
+
 test('a receipt that names no one has no store', () => {
   expect(readRows('WELCOME / TAX  3.50 / TOTAL  42.50').store).toBeNull();
 });

@@ -82,6 +82,15 @@ function isInLegalFooter({ name, page }: NameOnPage): boolean {
   );
 }
 
+/** The customer's block has an address, and no phone, tax or bank details. */
+function hasAddressOnly(subject: NameOnPage): boolean {
+  return (
+    hasLineBelow(3, isStreetLine)(subject) &&
+    !hasBusinessDetails(subject) &&
+    !isInLegalFooter(subject)
+  );
+}
+
 /** What the position and type size of a name say about it. */
 export const findPlacementEvidence = defineFeatures<NameOnPage>('store', {
   firstText: [
@@ -154,6 +163,7 @@ export const findPlacementEvidence = defineFeatures<NameOnPage>('store', {
 export const findInvoiceEvidence = defineFeatures<NameOnPage>('invoice', {
   legalSuffix: [1, ({ name }) => hasLegalSuffix(name)],
   businessDetails: [1.5, hasBusinessDetails],
+  addressOnly: [-1.5, hasAddressOnly],
   senderLine: [
     2,
     ({ name }) => isAddressLine(getTextAfter(name)) && isStreetLine(getTextAfter(name)),

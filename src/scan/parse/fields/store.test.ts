@@ -43,6 +43,8 @@ test.each([
   ['Fenwick Holdings LLC dba Hungry Fox', 'Hungry Fox'],
   ['^Harbcr Lcft / Harbor Loft', 'Harbor Loft'],
   ['Sklep "Malinowy Sad"', 'Sklep "Malinowy Sad"'],
+  ['OAK BEND ) FUEL', 'OAK BEND FUEL'],
+  ['OAK BEND . FUEL', 'OAK BEND FUEL'],
 ])('the heading "%s" names %s', (heading, store) => {
   expect(readRows(`${heading} / ${ADDRESS} / ${PURCHASE}`).store?.value).toBe(store);
 });

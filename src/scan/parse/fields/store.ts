@@ -11,7 +11,7 @@ import {
   type Thresholds,
 } from '../scoring/rank-proposals';
 import { findBrandEvidence } from '../store/brand-evidence';
-import { extractName, shortenName } from '../store/extract-name';
+import { extractName, removeStrayPunctuation, shortenName } from '../store/extract-name';
 import { findBrands, isBrand, joinSplitBrand } from '../store/find-brands';
 import { isStreetLine } from '../store/line-kinds';
 import {
@@ -70,7 +70,7 @@ function createCandidate({ text, lines, firstLine }: Name): Candidate<string> {
     text: segments.map(({ row, start, end }) => row.text.slice(start, end)).join(' '),
     cells: segments.flatMap(({ cells }) => cells),
   });
-  return { value: text, source };
+  return { value: removeStrayPunctuation(text), source };
 }
 
 function proposeName(name: Name, page: PageSummary, brands: Name[]): Proposal<string> {

@@ -72,6 +72,14 @@ function tidyName(text: string): string {
     .replace(/^[^"]*"[^"]*$/, '$&"');
 }
 
+/** Drops unmatched brackets and lone marks, such as those that overlapping OCR boxes leave. */
+export function removeStrayPunctuation(name: string): string {
+  return name
+    .replace(/(\([^()]*\)|\[[^[\]]*\])|[()[\]]/g, '$1')
+    .replace(/(?: [.,:;!?*_~=|\\<>{}]*)+ /g, ' ')
+    .trim();
+}
+
 export function truncateName(name: string): string {
   return name
     .slice(0, MAX_STORE_LENGTH)

@@ -32,7 +32,7 @@ export function getGenericLength({ keywords }: NameLine): number {
     .reduce((length, { start, end }) => length + end - start, 0);
 }
 
-export function isGenericLine(line: NameLine): boolean {
+function isGenericLine(line: NameLine): boolean {
   const genericLength = getGenericLength(line);
   return genericLength > 0 && genericLength >= createTextKey(line.text).length - 1;
 }

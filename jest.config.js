@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship only ES modules or untranspiled source. Each entry is a name prefix. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -42,6 +44,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // On two cores, Jest's default is a single worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
   projects: [
     {

@@ -28,6 +28,8 @@ export async function checkBundles(): Promise<void> {
     'android',
     '-p',
     'ios',
+    // Checkouts share Metro's cache, which records a DOM component's absolute path.
+    '--clear',
     '--source-maps',
     '--output-dir',
     EXPORT_DIRECTORY,

@@ -49,6 +49,11 @@ export function createDay(year: number, month: number, dayOfMonth: number): Day 
   }
 }
 
+/** Receipts start in 1990, so 90 to 99 are the only two-digit years of the last century. */
+export function expandTwoDigitYear(year: number): number {
+  return year >= 90 ? 1900 + year : 2000 + year;
+}
+
 export function getLocalDay(instant: Date): Day {
   return joinDayParts(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
 }

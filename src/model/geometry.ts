@@ -47,6 +47,12 @@ export function getFrameCorners({ left, top, width, height }: Frame): Quad {
   ];
 }
 
+export function rotateAroundOrigin({ x, y }: Point, radians: number): Point {
+  const cosine = Math.cos(radians);
+  const sine = Math.sin(radians);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
 export function getDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
 }

@@ -1,4 +1,11 @@
-import { createDay, DATE_PATTERNS, MONTH_NAMES, type DateFormat, type Day } from './day';
+import {
+  createDay,
+  expandTwoDigitYear,
+  DATE_PATTERNS,
+  MONTH_NAMES,
+  type DateFormat,
+  type Day,
+} from './day';
 import { normalizeDigits } from './normalize-digits';
 import { acceptValue, rejectInput, type ParseResult } from './parse-result';
 
@@ -8,11 +15,10 @@ const COMPACT_YEAR_LAST_DATE = /^(\d{2})(\d{2})(\d{2}|\d{4})$/;
 const DAY_BEFORE_MONTH_NAME = /^(\d{1,2})(?:st|nd|rd|th)?\W*([a-z]{3,9})\W*(\d+)$/;
 const DAY_AFTER_MONTH_NAME = /^([a-z]{3,9})\W*(\d{1,2})(?:st|nd|rd|th)?\W+(\d+)$/;
 
-/** Receipts start in 1990, so 90 to 99 are the only two-digit years of the last century. */
 function expandYear(yearText: string): number {
   const year = Number(yearText);
   if (yearText.length === 4) return year;
-  return year >= 90 ? 1900 + year : 2000 + year;
+  return expandTwoDigitYear(year);
 }
 
 /** Returns the three parts as typed and their order. `parts` is empty when `text` is no date. */

@@ -1,4 +1,4 @@
-import { getBoundingFrame, type Point, type Quad } from '../model/geometry';
+import { getBoundingFrame, rotateAroundOrigin, type Point, type Quad } from '../model/geometry';
 import type { RecognizedLine } from '../model/recognized-text';
 
 /** Text that a PDF draws in one piece: a glyph, a word or a phrase. Lengths are in pixels. */
@@ -31,10 +31,8 @@ const MIN_COLUMN_GAP = 0.9;
 
 const MAX_SKEW_DEGREES = 10;
 
-function rotatePoint({ x, y }: Point, degrees: number): Point {
-  const cosine = Math.cos((degrees * Math.PI) / 180);
-  const sine = Math.sin((degrees * Math.PI) / 180);
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+function rotateByDegrees(point: Point, degrees: number): Point {
+  return rotateAroundOrigin(point, (degrees * Math.PI) / 180);
 }
 
 /** pdf.js returns letter-spaced text with a space after each glyph: `4 2 . 5 0`. */
@@ -43,7 +41,7 @@ function removeLetterSpacing(text: string): string {
 }
 
 function alignRun(run: TextRun): AlignedRun {
-  const { x, y } = rotatePoint(run.origin, -run.angle);
+  const { x, y } = rotateByDegrees(run.origin, -run.angle);
   return {
     ...run,
     text: removeLetterSpacing(run.text),
@@ -103,7 +101,7 @@ function composeAccents(text: string): string {
 
 function createLine({ text, start, end, baseline, fontSize, angle }: AlignedRun): RecognizedLine {
   const createCorner = (x: number, y: number) => {
-    const corner = rotatePoint({ x, y }, angle);
+    const corner = rotateByDegrees({ x, y }, angle);
     return { x: Math.round(corner.x), y: Math.round(corner.y) };
   };
   const top = baseline - ASCENT * fontSize;

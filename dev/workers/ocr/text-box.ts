@@ -1,4 +1,4 @@
-import type { Point, Quad, Size } from '../../../src/model/geometry';
+import { rotateAroundOrigin, type Point, type Quad, type Size } from '../../../src/model/geometry';
 
 /** A rotated rectangle. `angle` is clockwise, in radians. */
 export interface TextBox extends Size {
@@ -8,12 +8,6 @@ export interface TextBox extends Size {
 
 /** Below this ratio of long to short side, a shape such as one digit has no reliable direction. */
 const MIN_ASPECT_RATIO_FOR_ANGLE = 2.5;
-
-function rotatePoint({ x, y }: Point, angle: number): Point {
-  const cos = Math.cos(angle);
-  const sin = Math.sin(angle);
-  return { x: x * cos - y * sin, y: x * sin + y * cos };
-}
 
 function computePrincipalAngle(points: Point[]): number {
   const meanX = points.reduce((sum, { x }) => sum + x, 0) / points.length;
@@ -31,13 +25,13 @@ function enclosePoints(points: Point[], angle: number): TextBox {
   const min = { x: Infinity, y: Infinity };
   const max = { x: -Infinity, y: -Infinity };
   for (const point of points) {
-    const { x, y } = rotatePoint(point, -angle);
+    const { x, y } = rotateAroundOrigin(point, -angle);
     min.x = Math.min(min.x, x);
     min.y = Math.min(min.y, y);
     max.x = Math.max(max.x, x);
     max.y = Math.max(max.y, y);
   }
-  const center = rotatePoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }, angle);
+  const center = rotateAroundOrigin({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }, angle);
   return { center, angle, width: max.x - min.x, height: max.y - min.y };
 }
 
@@ -48,7 +42,7 @@ export function fitTextBox(points: Point[]): TextBox {
 
 export function getBoxCorners({ center, angle, width, height }: TextBox): Quad {
   function getCorner(signX: number, signY: number): Point {
-    const offset = rotatePoint({ x: (signX * width) / 2, y: (signY * height) / 2 }, angle);
+    const offset = rotateAroundOrigin({ x: (signX * width) / 2, y: (signY * height) / 2 }, angle);
     return { x: Math.round(center.x + offset.x), y: Math.round(center.y + offset.y) };
   }
   return [getCorner(-1, -1), getCorner(1, -1), getCorner(1, 1), getCorner(-1, 1)];

@@ -1,4 +1,4 @@
-import type { Frame, Point, Quad } from '../../../model/geometry';
+import { getDistance, type Frame, type Quad } from '../../../model/geometry';
 import type { RecognizedLine } from '../../../model/recognized-text';
 
 export type FramedLine = RecognizedLine & { frame: Frame };
@@ -37,10 +37,6 @@ function getCorners({ cornerPoints, frame }: FramedLine): Quad {
       { x: left, y: top + height },
     ]
   );
-}
-
-function getDistance(a: Point, b: Point): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
 function measureLine(line: FramedLine) {

@@ -1,4 +1,4 @@
-import { createDay, type DateFormat, type Day } from '../../../model/day';
+import { createDay, expandTwoDigitYear, type DateFormat, type Day } from '../../../model/day';
 import { spansOverlap, type Span } from '../layout/row';
 import { findMonth } from './months';
 
@@ -90,7 +90,7 @@ const DATE_PATTERNS = [
 
 function expandYear(year: number): number {
   if (year >= 100) return year;
-  return year >= 90 ? 1900 + year : 2000 + year;
+  return expandTwoDigitYear(year);
 }
 
 function readParts(parts: string[], order: DateFormat): Day | null {

@@ -4,7 +4,7 @@ import { getSampleSize } from '../../src/scan/crop/sample-pixels';
 import { changeExposure } from './lighting';
 import { addThumb, createPaper, createQuadMask, matchPaperColor, placeSource } from './paper';
 import { createPlacement, type Placement } from './placement';
-import type { Random } from './random';
+import type { Random } from '../../bench/support/random';
 import type { Source } from './sources';
 import { overlayTexture, type Texture } from './textures';
 

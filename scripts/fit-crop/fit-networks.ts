@@ -17,7 +17,7 @@ import {
 } from '../../src/scan/crop/maps/paper-features';
 import { clipPolygon, getImageCorners, measureOverlap } from '../../src/scan/crop/polygon';
 import { extractTextFeatures } from '../../src/scan/crop/maps/text-features';
-import type { Random } from './random';
+import type { Random } from '../../bench/support/random';
 import type { Scene } from './scenes';
 import { trainNetwork, type Example } from './train-network';
 

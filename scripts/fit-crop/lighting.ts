@@ -1,6 +1,6 @@
 import type { Size } from '../../src/model/geometry';
 import type { Pixels } from '../../src/scan/crop/grid';
-import type { Random } from './random';
+import type { Random } from '../../bench/support/random';
 import {
   createRectangleMask,
   createColor,

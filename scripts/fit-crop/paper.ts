@@ -7,7 +7,7 @@ import {
 import { getSides, getSignedDistance, interpolatePoints } from '../../src/scan/crop/polygon';
 import { printBanner, shadeFold } from './lighting';
 import type { Placement } from './placement';
-import type { Random } from './random';
+import type { Random } from '../../bench/support/random';
 import type { Source } from './sources';
 import {
   clampToUnit,

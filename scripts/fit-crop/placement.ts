@@ -1,5 +1,5 @@
 import { getBoundingFrame, type Point, type Quad, type Size } from '../../src/model/geometry';
-import type { Random } from './random';
+import type { Random } from '../../bench/support/random';
 
 export interface Placement {
   toScene(point: Point): Point;

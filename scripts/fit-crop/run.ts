@@ -3,7 +3,7 @@ import { format, resolveConfig } from 'prettier';
 import { readRows } from '../../bench/crop/rows';
 import { loadNodeSkia } from '../../test/stand-ins/skia';
 import { fitMapNetworks, fitRankingNetwork } from './fit-networks';
-import { createRandom } from './random';
+import { createRandom } from '../../bench/support/random';
 import { generateScenes } from './scenes';
 import { loadSource, selectTuneRows } from './sources';
 

@@ -10,7 +10,7 @@ import {
 } from './compositions';
 import { castShadow, changeExposure, renderTexture } from './lighting';
 import { createQuadMask } from './paper';
-import type { Random } from './random';
+import type { Random } from '../../bench/support/random';
 import type { Source } from './sources';
 import { createBackground } from './textures';
 

@@ -1,6 +1,6 @@
 import { getBoundingFrame } from '../../src/model/geometry';
 import type { Pixels } from '../../src/scan/crop/grid';
-import type { Random } from './random';
+import type { Random } from '../../bench/support/random';
 import type { Source } from './sources';
 
 export type Color = [red: number, green: number, blue: number];

@@ -5,7 +5,7 @@ import {
   type Network,
   type Neuron,
 } from '../../src/scan/crop/network';
-import type { Random } from './random';
+import type { Random } from '../../bench/support/random';
 
 /** The samples of one scene. */
 export interface Example {

@@ -50,7 +50,9 @@ export function createDay(year: number, month: number, dayOfMonth: number): Day 
 }
 
 /** Receipts start in 1990, so 90 to 99 are the only two-digit years of the last century. */
-export function expandTwoDigitYear(year: number): number {
+export function parseYear(yearText: string): number {
+  const year = Number(yearText);
+  if (yearText.length === 4) return year;
   return year >= 90 ? 1900 + year : 2000 + year;
 }
 

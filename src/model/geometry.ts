@@ -62,6 +62,22 @@ export function scalePoint({ x, y }: Point, size: Size): Point {
   return { x: x * size.width, y: y * size.height };
 }
 
+/** Converts a frame in the unit of `size` to fractions of `size`. */
+export function normalizeFrame({ left, top, width, height }: Frame, size: Size): Frame {
+  return {
+    left: left / size.width,
+    top: top / size.height,
+    width: width / size.width,
+    height: height / size.height,
+  };
+}
+
+/** The largest size with the aspect ratio of `size` that fits inside `bounds`. */
+export function fitSize(size: Size, bounds: Size): Size {
+  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+  return { width: size.width * scale, height: size.height * scale };
+}
+
 export function rotateSize({ width, height }: Size, quarterTurns: number): Size {
   return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
 }

@@ -1,4 +1,4 @@
-import { scalePoint, type Frame, type Point } from './geometry';
+import { normalizeFrame, scalePoint, type Frame, type Point } from './geometry';
 import type { SourceLine } from './reading';
 import type { PageText } from './recognized-text';
 
@@ -32,14 +32,5 @@ export function listTappedLines(pageText: PageText, pageIndex: number, point: Po
   if (!rowFrame) return [];
   return nearbyLines
     .filter(({ frame }) => measureGap(getCenterY(frame), rowFrame.top, rowFrame.height) === 0)
-    .map(({ text, frame }) => ({
-      pageIndex,
-      text,
-      frame: {
-        left: frame.left / pageText.width,
-        top: frame.top / pageText.height,
-        width: frame.width / pageText.width,
-        height: frame.height / pageText.height,
-      },
-    }));
+    .map(({ text, frame }) => ({ pageIndex, text, frame: normalizeFrame(frame, pageText) }));
 }

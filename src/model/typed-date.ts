@@ -1,11 +1,4 @@
-import {
-  createDay,
-  expandTwoDigitYear,
-  DATE_PATTERNS,
-  MONTH_NAMES,
-  type DateFormat,
-  type Day,
-} from './day';
+import { createDay, parseYear, DATE_PATTERNS, MONTH_NAMES, type DateFormat, type Day } from './day';
 import { normalizeDigits } from './normalize-digits';
 import { acceptValue, rejectInput, type ParseResult } from './parse-result';
 
@@ -14,12 +7,6 @@ const COMPACT_YEAR_FIRST_DATE = /^(\d{2}|\d{4})(\d{2})(\d{2})$/;
 const COMPACT_YEAR_LAST_DATE = /^(\d{2})(\d{2})(\d{2}|\d{4})$/;
 const DAY_BEFORE_MONTH_NAME = /^(\d{1,2})(?:st|nd|rd|th)?\W*([a-z]{3,9})\W*(\d+)$/;
 const DAY_AFTER_MONTH_NAME = /^([a-z]{3,9})\W*(\d{1,2})(?:st|nd|rd|th)?\W+(\d+)$/;
-
-function expandYear(yearText: string): number {
-  const year = Number(yearText);
-  if (yearText.length === 4) return year;
-  return expandTwoDigitYear(year);
-}
 
 /** Returns the three parts as typed and their order. `parts` is empty when `text` is no date. */
 function splitDate(text: string, dateFormat: DateFormat): { parts: string[]; order: DateFormat } {
@@ -52,7 +39,7 @@ export function parseTypedDate(input: string, dateFormat: DateFormat): ParseResu
 
   const month = parseMonth(parts[order.indexOf('m')] ?? '');
   const dayOfMonth = Number(parts[order.indexOf('d')]);
-  const day = createDay(expandYear(yearText), month, dayOfMonth);
+  const day = createDay(parseYear(yearText), month, dayOfMonth);
   if (day === null) return rejectInput(`There is no such date. Use ${DATE_PATTERNS[dateFormat]}`);
   return acceptValue(day);
 }

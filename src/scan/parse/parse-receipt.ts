@@ -3,7 +3,7 @@ import type { PageText } from '../../model/recognized-text';
 import { chooseDate } from './fields/date';
 import { isOrderForeign } from './fields/date-order';
 import { readPaymentMethod } from './fields/payment-method';
-import { isRefundSlip } from './fields/refund';
+import { hasStrayMinus, isRefundSlip } from './fields/refund';
 import { chooseStore } from './fields/store';
 import { chooseTax, chooseTotal } from './fields/total-and-tax';
 import type { ParseContext } from './parse-context';
@@ -25,6 +25,7 @@ export function parseReceipt(pages: PageText[], context: ParseContext): ParsedRe
     context,
   );
   const total = chooseTotal(amountPairs);
+  if (total && hasStrayMinus(ledger, total.value)) total.isDoubtful = true;
   const isRefund = isRefundSlip(rows, ledger, total?.value);
   const reading: Reading = {
     store: chooseStore(stores),

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDisplayedCorners, moveCropCorner } from '../../model/crop-editing';
-import { mapQuad, rotateSize, scalePoint, type Point, type Size } from '../../model/geometry';
+import {
+  fitSize,
+  mapQuad,
+  rotateSize,
+  scalePoint,
+  type Point,
+  type Size,
+} from '../../model/geometry';
 import type { PageCrop } from '../../model/receipt-image';
 import { MIN_TARGET_SIZE } from '../../ui/theme';
 import { CornerHandle } from './corner-handle';
@@ -29,20 +36,15 @@ interface CropEditorProps {
   onChange: (crop: PageCrop) => void;
 }
 
-function fitInViewport(size: Size, viewport: Size): Size {
-  const scale = Math.min(
-    (viewport.width - 2 * PHOTO_INSET) / size.width,
-    (viewport.height - 2 * PHOTO_INSET) / size.height,
-  );
-  return { width: size.width * scale, height: size.height * scale };
-}
-
 export function CropEditor({ photo, crop, onChange }: CropEditorProps) {
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const [selectedIndex, setSelectedIndex] = useState<CornerIndex>(0);
   const [isMagnifying, setIsMagnifying] = useState(false);
   const { quarterTurns } = crop;
-  const size = fitInViewport(rotateSize(photo, quarterTurns), viewport);
+  const size = fitSize(rotateSize(photo, quarterTurns), {
+    width: viewport.width - 2 * PHOTO_INSET,
+    height: viewport.height - 2 * PHOTO_INSET,
+  });
   const corners = mapQuad(getDisplayedCorners(crop), (corner) => scalePoint(corner, size));
 
   function moveCorner(cornerIndex: CornerIndex, { x, y }: Point) {

@@ -11,12 +11,6 @@ interface PageTransform {
   translateY: number;
 }
 
-/** The largest size with the aspect ratio of `image` that fits inside `viewport`. */
-export function fitPage(image: Size, viewport: Size): Size {
-  const scale = Math.min(viewport.width / image.width, viewport.height / image.height);
-  return { width: image.width * scale, height: image.height * scale };
-}
-
 /** Centres `frame`, given in fractions of `page`, in `viewport` at a readable size. */
 export function computeFocusTransform(frame: Frame, page: Size, viewport: Size): PageTransform {
   const frameWidth = frame.width * page.width;

@@ -5,16 +5,11 @@ import {
   type PanGestureEvent,
   type ResumableZoomRefType,
 } from 'react-native-zoom-toolkit';
-import type { Frame, Point, Size } from '../../model/geometry';
+import { fitSize, type Frame, type Point, type Size } from '../../model/geometry';
 import { LIGHT_PALETTE } from '../../model/palette';
 import type { ReceiptImage } from '../../model/receipt-image';
 import { Text } from '../../ui/text';
-import {
-  computeFocusTransform,
-  convertToPageFractions,
-  fitPage,
-  getMaxScale,
-} from './page-transform';
+import { computeFocusTransform, convertToPageFractions, getMaxScale } from './page-transform';
 import { useServices } from './services';
 
 const OUTLINE_WIDTH = 2;
@@ -52,7 +47,7 @@ export function ZoomablePage(props: ZoomablePageProps) {
   const [isMissing, setIsMissing] = useState(false);
   const [measuredPage, setMeasuredPage] = useState<Size | null>(null);
   const isPressable = onPress !== undefined;
-  const page = fitPage(image, viewport);
+  const page = fitSize(image, viewport);
 
   useImperativeHandle(ref, () => ({
     multiplyScale: (factor) => zoomRef.current?.zoom(zoomRef.current.getState().scale * factor),

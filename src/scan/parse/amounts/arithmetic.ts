@@ -1,47 +1,17 @@
 import { hasConcept } from '../tokens/keywords';
-import type { LabelledAmount } from './label-amounts';
-import { getAmounts, isPrintedAs, isWellFormed, type Ledger } from './ledger';
-import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
+import {
+  getAmounts,
+  getPositiveValues,
+  groupAmounts,
+  isPrintedAs,
+  isWellFormed,
+  type Ledger,
+} from './ledger';
+import { PAYMENT_ROLES, SUM_ROLES, TOTAL_ROLES, type Role } from './roles';
 
-const SUM_ROLES: Role[] = [...TOTAL_ROLES, 'subtotal', 'amount', 'gross'];
 const SETTLED_ROLES: Role[] = [...TOTAL_ROLES, ...PAYMENT_ROLES];
 /** The smallest coin, in minor units, where cash is rounded. */
 const ROUNDING_STEP = 5;
-const MAX_PAYMENT_ROW_GAP = 7;
-
-function getPositiveValues(ledger: Ledger, ...roles: Role[]): number[] {
-  return getAmounts(ledger, ...roles).flatMap(({ value }) => value || []);
-}
-
-/** tendered − change = total */
-export function isTenderedLessChange(total: number, ledger: Ledger): boolean {
-  return getPositiveValues(ledger, 'change').some((change) =>
-    isPrintedAs(ledger, total + change, ...PAYMENT_ROLES, 'unlabelled', 'amount'),
-  );
-}
-
-/** value − change = a printed total, so `value` is what was handed over. */
-export function isTendered(value: number, ledger: Ledger): boolean {
-  return getPositiveValues(ledger, 'change').some((change) =>
-    isPrintedAs(ledger, value - change, ...SUM_ROLES),
-  );
-}
-
-/** The same sum when labels are illegible: a round amount and its change follow the total. */
-export function precedesPaymentAndChange(
-  total: number,
-  { amountsByValue, amounts }: Ledger,
-): boolean {
-  const rowIndex = amountsByValue.get(total)?.[0]?.row.index ?? Infinity;
-  const nextPrices = amounts.filter(
-    ({ row, form }) =>
-      form === 'exact' && row.index > rowIndex && row.index <= rowIndex + MAX_PAYMENT_ROW_GAP,
-  );
-  return nextPrices.some(
-    ({ value }, index) =>
-      value > total && value % 500 === 0 && nextPrices[index + 1]?.value === value - total,
-  );
-}
 
 function isRoundingOf(rounded: number, unrounded: number, ledger: Ledger): boolean {
   const difference = Math.abs(rounded - unrounded);
@@ -97,13 +67,6 @@ export function isBeforeAdjustment(value: number, ledger: Ledger): boolean {
   );
 }
 
-/** total − a payment = value, so `value` is what remains to be paid, or the change. */
-export function isRemainder(value: number, ledger: Ledger): boolean {
-  return getPositiveValues(ledger, ...PAYMENT_ROLES).some((payment) =>
-    isPrintedAs(ledger, value + payment, 'total', 'finalTotal', 'totalWithTax', 'gross'),
-  );
-}
-
 /** this bill's total + an earlier balance = value */
 export function includesEarlierBalance(value: number, ledger: Ledger): boolean {
   return getAmounts(ledger, 'unrelated')
@@ -147,20 +110,18 @@ export function listExtraSums(ledger: Ledger): number[] {
 
 /** The values that equal the sum of two or more amounts printed directly above them. */
 export function findColumnSums(ledger: Ledger): Set<number> {
-  const lastAmountByRow = new Map<number, LabelledAmount>();
-  for (const amount of ledger.amounts) {
-    if (isWellFormed(amount, ledger) && amount.value > 0)
-      lastAmountByRow.set(amount.row.index, amount);
-  }
   const columnSums = new Set<number>();
   const earlierPrefixSums = new Set<number>();
   let previousPrefixSum = NaN;
   let prefixSum = 0;
-  for (const { value, isNegative, role } of lastAmountByRow.values()) {
-    if (earlierPrefixSums.has(prefixSum - value)) columnSums.add(value);
+  for (const rowAmounts of groupAmounts(ledger.amounts, ({ row }) => row).values()) {
+    const price = rowAmounts.findLast((amount) => amount.value > 0 && isWellFormed(amount, ledger));
+    const sum = price ?? rowAmounts.findLast(({ form }) => form === 'repaired');
+    if (sum && earlierPrefixSums.has(prefixSum - sum.value)) columnSums.add(sum.value);
+    if (!price) continue;
     earlierPrefixSums.add(previousPrefixSum);
     previousPrefixSum = prefixSum;
-    prefixSum += isNegative || role === 'discount' ? -value : value;
+    prefixSum += price.isNegative || price.role === 'discount' ? -price.value : price.value;
   }
   return columnSums;
 }

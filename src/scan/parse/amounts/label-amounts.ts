@@ -33,8 +33,9 @@ function countSpanLetters(row: TokenRow, { start, end }: Span): number {
 
 function readLabel(row: TokenRow, span: Span, origin: Label['origin'] = 'row'): Label {
   const keywords = selectKeywords(row, span);
-  const exactRole = classifyLabel(keywords.filter(({ isApproximate }) => !isApproximate));
   const role = classifyLabel(keywords);
+  const exactKeywords = keywords.filter(({ isApproximate }) => !isApproximate);
+  const exactRole = exactKeywords.length === keywords.length ? role : classifyLabel(exactKeywords);
   const knownLetterCount = keywords.reduce((sum, word) => sum + countSpanLetters(row, word), 0);
   const unknownLetterCount = Math.max(0, countSpanLetters(row, span) - knownLetterCount);
   return { role, origin, isApproximate: role !== exactRole, unknownLetterCount };

@@ -3,6 +3,7 @@ import type { TokenRow } from '../tokens/tokenize-rows';
 import { labelItemTaxes } from './item-table';
 import type { LabelledAmount } from './label-amounts';
 import { relabelBySize } from './relabel-by-size';
+import { relabelPayments } from './relabel-payments';
 import { TOTAL_ROLES, type Role } from './roles';
 import { readRowAmounts } from './row-amounts';
 import { MAX_TAX_RATE } from './tax-rates';
@@ -47,7 +48,7 @@ function isWrittenWithDecimals(amounts: LabelledAmount[]): boolean {
 
 export function buildLedger(rows: TokenRow[], currency: string): Ledger {
   const rowAmounts = rows.flatMap((row) => readRowAmounts(row, rows, currency));
-  const amounts = labelItemTaxes(relabelBySize(rowAmounts), rows);
+  const amounts = labelItemTaxes(relabelPayments(relabelBySize(rowAmounts)), rows);
   const usesDecimals = isWrittenWithDecimals(amounts);
   const plausibleAmounts = amounts.filter(({ form }) => usesDecimals || form !== 'repaired');
   const rates = rows
@@ -70,6 +71,10 @@ export function getAmounts(ledger: Ledger, ...roles: Role[]): LabelledAmount[] {
   return roles.flatMap(
     (role) => ledger.amountsByRole.get(role)?.slice(-MAX_AMOUNTS_PER_ROLE) ?? [],
   );
+}
+
+export function getPositiveValues(ledger: Ledger, ...roles: Role[]): number[] {
+  return getAmounts(ledger, ...roles).flatMap(({ value }) => value || []);
 }
 
 /** Whether `amount` is written the way that this receipt writes money. */

@@ -1,9 +1,11 @@
 import { defineFeatures, type Evidence } from '../scoring/evidence';
 import { listExtraSums } from './arithmetic';
 import { getAmounts, isPrintedAs, type Ledger } from './ledger';
+import { differsByMisreadDigit } from './misread-digits';
 import { proposeTaxes, type TaxOption } from './propose-taxes';
 import { proposeTotals, type TotalOption } from './propose-totals';
 import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
+import { getRowGrossValue } from './tax-arithmetic';
 import { isTaxInGross } from './tax-rates';
 
 /** One reading of both amounts. Null stands for a value that is not printed or not legible. */
@@ -41,6 +43,17 @@ function addsUpWhenRounded({ total, tax, extraSums, ledger }: Subject): boolean 
   );
 }
 
+/** subtotal + tax = total, but for one digit of the subtotal. */
+function addsUpWithMisreadBase(subject: Subject): boolean {
+  const { total, tax, ledger } = subject;
+  return (
+    !addsUp(subject) &&
+    getAmounts(ledger, 'subtotal', 'amount').some(({ value }) =>
+      differsByMisreadDigit(value, total - tax, ledger),
+    )
+  );
+}
+
 /** A hotel bill lists each night's taxes among the charges, and its total is their sum. */
 function arePartsInColumnSum({ total, taxSources, ledger }: Subject): boolean {
   if (taxSources.length < 2 || taxSources.length !== ledger.amountsByRole.get('tax')?.length)
@@ -56,12 +69,7 @@ function arePartsInColumnSum({ total, taxSources, ledger }: Subject): boolean {
 /** The gross amounts of the tax table's rows come to the total. */
 function tableAddsUp({ total, taxSources, ledger }: Subject): boolean {
   if (taxSources.length < 2) return false;
-  const grossValues = taxSources.map(({ row, value, isNegative }) => {
-    const base = getAmounts(ledger, 'gross', 'net').find((amount) => amount.row === row);
-    const gross = (base?.value ?? NaN) + (base?.role === 'net' ? value : 0);
-    return isNegative ? -gross : gross;
-  });
-  return grossValues.reduce((sum, value) => sum + value, 0) === total;
+  return taxSources.reduce((sum, tax) => sum + getRowGrossValue(tax, ledger), 0) === total;
 }
 
 /** One part of a summed tax already explains the total, so the other parts are something else. */
@@ -77,6 +85,7 @@ function addsUpWithOnePart(subject: Subject): boolean {
 const findTaxedEvidence = defineFeatures<Subject>('pair', {
   addsUp: [3.5, addsUp],
   addsUpWhenRounded: [2, (subject) => !addsUp(subject) && addsUpWhenRounded(subject)],
+  addsUpWithMisreadBase: [1.5, addsUpWithMisreadBase],
   addsUpWithOnePart: [-2.5, addsUpWithOnePart],
   partsAreInColumnSum: [5, arePartsInColumnSum],
   tableAddsUp: [3, tableAddsUp],

@@ -27,6 +27,7 @@ export type Role =
   | 'unlabelled';
 
 export const TOTAL_ROLES: Role[] = ['finalTotal', 'total', 'totalWithTax', 'netTotal', 'due'];
+export const SUM_ROLES: Role[] = [...TOTAL_ROLES, 'subtotal', 'amount', 'gross'];
 export const PAYMENT_ROLES: Role[] = ['paid', 'cash', 'card'];
 
 const TOTAL_CONCEPTS: Concept[] = ['total', 'finalTotal', 'due'];
@@ -76,7 +77,7 @@ export function classifyLabel(label: Keyword[]): Role {
   if (has('excluding') && (isTotal || has('subtotal'))) return 'subtotal';
   if (has('including') && isTotal) return has('rounding') ? 'finalTotal' : 'total';
   if (has('rounding')) return isTotal ? 'finalTotal' : 'rounding';
-  if (has('discount')) return has('subtotal') ? 'subtotal' : 'discount';
+  if (has('discount', 'voucher')) return has('subtotal') ? 'subtotal' : 'discount';
   if (has('tip')) return 'tip';
   if (has('net') && !has('due')) return 'netTotal';
   return PLAIN_ROLES.find(([concept]) => has(concept))?.[1] ?? 'unlabelled';

@@ -28,6 +28,22 @@ export function isRateOfRowAbove({ value, row }: LabelledAmount, ledger: Ledger)
   );
 }
 
+/** The gross amount in the tax table's row of `tax`: the printed one, or net + tax. */
+export function getRowGrossValue(
+  { row, value, isNegative }: LabelledAmount,
+  ledger: Ledger,
+): number {
+  const base = getAmounts(ledger, 'gross', 'net').find((amount) => amount.row === row);
+  const gross = (base?.value ?? NaN) + (base?.role === 'net' ? value : 0);
+  return isNegative ? -gross : gross;
+}
+
+/** The gross amount of each rate in the tax table. */
+export function listRateGrossValues(ledger: Ledger): number[] {
+  const taxes = getAmounts(ledger, 'tax').filter(({ origin }) => origin === 'table');
+  return [...new Set(taxes.flatMap((tax) => getRowGrossValue(tax, ledger) || []))];
+}
+
 /** Amounts without a legible label that stand where a tax would, or beside a rate that fits. */
 export function findUnlabelledTaxes(ledger: Ledger): LabelledAmount[] {
   const subtotals = getAmounts(ledger, 'subtotal', 'net', 'netTotal');

@@ -7,7 +7,7 @@ const NEARBY_ROW_COUNT = 4;
 function hasTipRate({ rates, keywords }: TokenRow): boolean {
   return (
     rates.some((rate) => rate >= MIN_TIP_RATE && Number.isInteger(rate)) &&
-    !hasConcept(keywords, 'tax', 'discount')
+    !hasConcept(keywords, 'tax', 'discount', 'fee')
   );
 }
 

@@ -32,8 +32,20 @@ test.each([
   '04/03/2610:42',
   'O4/O3/2O26',
   '0994042721204/03/26  13:06',
+  '04/Q3/2D26',
+  '04/0 3/2026',
+  '04/03/20 26 10:42',
+  "04/03/'26",
+  '04_03_2026',
+  '4 Ma rch 2026',
+  '04 HAR 2026',
+  '84/83/2826',
 ])('%s is 4 March 2026', (text) => {
   expect(readRows(text).date?.value).toBe('2026-03-04');
+});
+
+test('the last letter of Jul, read as 1, is not the month', () => {
+  expect(readRows('Ju1/15/2026 12:25').date?.value).toBe('2026-07-15');
 });
 
 test.each([

@@ -1,6 +1,6 @@
-import { isTenderedLessChange } from '../amounts/arithmetic';
 import type { Ledger } from '../amounts/ledger';
-import { TOTAL_ROLES } from '../amounts/roles';
+import { isTenderedLessChange } from '../amounts/payment-arithmetic';
+import { PAYMENT_ROLES, TOTAL_ROLES } from '../amounts/roles';
 import { countLetters } from '../layout/normalize-text';
 import { findKeyword, hasConcept, selectKeywords } from '../tokens/keywords';
 import { getPrices, type TokenRow } from '../tokens/tokenize-rows';
@@ -22,6 +22,21 @@ function hasRefundTitle(row: TokenRow): boolean {
   });
 }
 
+/** Whether the minus sign of `total` is a speck: it is the only one, and `total` was paid in. */
+export function hasStrayMinus(ledger: Ledger, total: number): boolean {
+  const negativeAmounts = ledger.amounts.filter(
+    ({ isNegative, role, form }) =>
+      isNegative && form === 'exact' && role !== 'discount' && role !== 'rounding',
+  );
+  const amounts = ledger.amountsByValue.get(total) ?? [];
+  return (
+    negativeAmounts.length === 1 &&
+    amounts.some(({ role, isNegative }) => isNegative && TOTAL_ROLES.includes(role)) &&
+    amounts.some(({ role, isNegative }) => !isNegative && PAYMENT_ROLES.includes(role)) &&
+    ledger.amounts.some(({ role }) => role === 'unlabelled' || role === 'subtotal')
+  );
+}
+
 /** Whether `total` was paid back: it is negative, labelled as a refund, or under such a title. */
 export function isRefundSlip(rows: TokenRow[], ledger: Ledger, total: number | undefined): boolean {
   // Change from a payment proves a purchase, even when OCR reads a speck as a minus sign.
@@ -41,7 +56,7 @@ export function isRefundSlip(rows: TokenRow[], ledger: Ledger, total: number | u
   const titleRowCount = Math.min(TITLE_ROW_COUNT, decidingAmounts[0]?.row.index ?? 0);
   return (
     hasRefundLabel ||
-    decidingAmounts.every(({ isNegative }) => isNegative) ||
+    (decidingAmounts.every(({ isNegative }) => isNegative) && !hasStrayMinus(ledger, total)) ||
     rows.slice(0, titleRowCount).some(hasRefundTitle)
   );
 }

@@ -45,6 +45,13 @@ test.each([
   ['Sklep "Malinowy Sad"', 'Sklep "Malinowy Sad"'],
   ['OAK BEND ) FUEL', 'OAK BEND FUEL'],
   ['OAK BEND . FUEL', 'OAK BEND FUEL'],
+  ['^POSTED / SINAR JATI', 'SINAR JATI'],
+  ['SINAR JATI MOTOR / PARTS SDN BHD', 'SINAR JATI MOTOR PARTS SDN BHD'],
+  ['SINAR JATI (M) SDN / BHD', 'SINAR JATI (M) SDN BHD'],
+  ['SINAR JATI (SUNGAI / BULOH) SDN BHD', 'SINAR JATI (SUNGAI BULOH) SDN BHD'],
+  ['Brindle - Fairview', 'Brindle'],
+  ["Mar 1 owe ' s Gril1", "Marlowe's Grill"],
+  ['BRINDLE F00DS', 'BRINDLE FOODS'],
 ])('the heading "%s" names %s', (heading, store) => {
   expect(readRows(`${heading} / ${ADDRESS} / ${PURCHASE}`).store?.value).toBe(store);
 });

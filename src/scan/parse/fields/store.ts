@@ -35,6 +35,7 @@ import { findInvoiceEvidence, findPlacementEvidence } from '../store/placement-e
 import { buildSegments } from '../store/segments';
 import { findDomainNames } from '../store/web-domains';
 import { findWordingEvidence, hasLegalSuffix } from '../store/wording-evidence';
+import { findWrappingEvidence } from '../store/wrapping-evidence';
 import { hasConcept } from '../tokens/keywords';
 import type { TokenRow } from '../tokens/tokenize-rows';
 
@@ -77,6 +78,7 @@ function proposeName(name: Name, page: PageSummary, brands: Name[]): Proposal<st
   const joinedName = joinSplitBrand(name);
   const evidence = [
     ...findWordingEvidence(joinedName),
+    ...findWrappingEvidence(joinedName),
     ...findPlacementEvidence({ name, page }),
     ...findMentionEvidence({ name, page }),
     ...findBrandEvidence({ name, brands }),
@@ -132,7 +134,8 @@ export function proposeStores(rows: TokenRow[]): Proposal<string>[] {
 
 /** Whether two readings differ only by a few misread letters. */
 function isSameName(keyA: string, keyB: string): boolean {
-  return leven(keyA, keyB) <= Math.max(keyA.length, keyB.length) * MAX_MISREAD_SHARE;
+  const maxDistance = Math.max(keyA.length, keyB.length) * MAX_MISREAD_SHARE;
+  return Math.abs(keyA.length - keyB.length) <= maxDistance && leven(keyA, keyB) <= maxDistance;
 }
 
 /** Readings of one name support each other, however OCR spelled them. */

@@ -2,6 +2,7 @@ import { readRows } from '../../../../test/fixtures/printed-text';
 
 test.each([
   ['a plain tax line', 'SUB TOTAL 39.00 / TAX 3.50 / TOTAL 42.50 / CASH 50.00', 350],
+  ['a numbered tax', 'MDSE ST  13.50 / TAX1  0.81 / CASH  14.31', 81],
   ['GST and PST', 'GST 5% 5.00 / PST 7% 7.00 / TOTAL $112.00', 1200],
   ['equal CGST and SGST', 'CGST @2.5%  2.50 / SGST @2.5%  2.50 / Total  105.00', 500],
   [

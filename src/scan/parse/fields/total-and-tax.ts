@@ -40,5 +40,11 @@ export function chooseTax(pairs: AmountPair[], total = 0): FieldReading<number> 
     evidence,
   }));
   const candidates = rankProposals(proposals).filter(({ value }) => value === 0 || value < total);
-  return createFieldReading(candidates, TAX_THRESHOLDS);
+  const reading = createFieldReading(candidates, TAX_THRESHOLDS);
+  if (!reading) return null;
+  const isUnlabelled = pairs.some(
+    ({ tax }) =>
+      tax?.value === reading.value && tax.sources.every(({ role }) => role === 'unlabelled'),
+  );
+  return { ...reading, isDoubtful: reading.isDoubtful || isUnlabelled };
 }

@@ -82,6 +82,30 @@ test.each([
     1950,
   ],
   ['an amount under its label', 'Nails  12.00 / Glue  7.50 / TOTAL / 19.50 / Cash  20.00', 1950],
+  ['change that is called the balance', 'Total  13.50 / Cash  50.00 / Balance  36.50', 1350],
+  [
+    'a voucher that pays a part',
+    'Total  13.50 / Gift voucher  10.00 / Balance  3.50 / Visa  3.50',
+    1350,
+  ],
+  ['a voucher and change', 'Summe  13,50 / Gutschein  10,00 / Bar  5,00 / Rückgeld  1,50', 1350],
+  ['a voucher above the total', 'Subtotal  13.50 / Voucher  10.00 / Total  3.50 / Visa  3.50', 350],
+  ['a pay machine', 'Parking fee  3.00 / Accepted total  5.00 / Change given  2.00', 300],
+  [
+    'a service charge above suggested tips',
+    'Total  14.60 / Service charge 18%  2.43 / Total  17.03 / Tip 15%  2.03 / Tip 20%  2.70',
+    1703,
+  ],
+  [
+    'a tax that is repeated below the payment',
+    'Subtotal  100.00 / Total  119.00 / Visa  119.00 / A  19.00',
+    11900,
+  ],
+  [
+    'an illegible charge that changes one digit',
+    'Plan  30.00 / Total  30.00 / Invoice total  36.00',
+    3600,
+  ],
 ])('the total is found despite %s', (_, rows, total) => {
   expect(readRows(rows).total?.value).toBe(total);
 });
@@ -101,9 +125,19 @@ test.each([
   ['Total - 12.50', 1250],
   ['Total:-12.50', 1250],
   ['TOTAL  １２．５０', 1250],
+  ['Total  12€50', 1250],
+  ['Total  12·50', 1250],
+  ['Total  12.G0', 1200],
 ])('%s is read as %i', (rows, total) => {
   expect(readRows(rows).total?.value).toBe(total);
 });
+
+test.each(['13 50', '13:50', '13=50', '1350', '1 3.50', '13.5 0', '1 3 . 5 0'])(
+  'a total that OCR made %s wins over the largest item',
+  (text) => {
+    expect(readRows(`Rice  10.00 / Tea  3.50 / TOTAL  ${text}`).total.value).toBe(1350);
+  },
+);
 
 test.each([
   ['German', 'Zwischensumme  13,00 / Zu zahlen  11,90 / Bar  20,00 / enth. MwSt 19%  1,90'],
@@ -158,6 +192,7 @@ test.each([
   'REFUND TOTAL -25.00',
   'Lamp  -23.00 / Tax  -2.00 / TOTAL  25.00-',
   'TOTAL  ($25.00)',
+  'Lamp  -25.00 / Total  -25.00 / Cash  25.00',
   'Total refund  25.00',
   'Oak Hardware / *** REFUND *** / Lamp  25.00 / Total  25.00',
   'Gutschrift Nr. 2026-14 / Netto  21,01 / MwSt  3,99 / Gesamtbetrag  25,00',
@@ -198,6 +233,19 @@ test.each([
     'Total incl. GST  41.50 / Grand total  47.50 / Payment  41.50 / Change  0.00',
   ],
   ['"incl." is misread before the tax word', 'Paper  30.00 / Total Ind GST  41.50'],
+  ['the subtotal has gained a digit', 'Subtotal  139.15 / Tax  2.35 / Total  41.50'],
+  ['one of its printings has gained a digit', 'Subtotal  41.50 / Total  141.50 / Visa  41.50'],
+  [
+    'its label is lost and the tax table has two rates',
+    '41.50 / Cash  41.50 / Code  Net  GST  Total / SR 6%  30.00  1.80  31.80 / ZR 0%  9.70  0.00  9.70',
+  ],
 ])('the total is found when %s', (_, rows) => {
   expect(readRows(rows).total.value).toBe(4150);
+});
+
+test('a total with the only minus sign on a paid receipt is filled in as doubtful', () => {
+  expect(readRows('Lamp  25.00 / Total  -25.00 / Visa  25.00').total).toMatchObject({
+    value: 2500,
+    isDoubtful: true,
+  });
 });

@@ -1,3 +1,4 @@
+import { normalizeFrame } from '../../../model/geometry';
 import type { PageText, RecognizedLine } from '../../../model/recognized-text';
 import { flattenPage, type FlatLine, type FramedLine } from './flatten-page';
 import { groupRows } from './group-rows';
@@ -40,12 +41,7 @@ function createFramedRow(lines: FlatLine[], page: PageText, pageIndex: number): 
     left,
     right,
     height,
-    frame: {
-      left: frame.left / page.width,
-      top: frame.top / page.height,
-      width: frame.width / page.width,
-      height: frame.height / page.height,
-    },
+    frame: normalizeFrame(frame, page),
   }));
   return createRow(cellTexts, pageIndex, lines[0]?.centerY ?? 0);
 }

@@ -1,4 +1,4 @@
-import { getDistance, type Frame, type Quad } from '../../../model/geometry';
+import { getDistance, getFrameCorners, type Frame } from '../../../model/geometry';
 import type { RecognizedLine } from '../../../model/recognized-text';
 
 export type FramedLine = RecognizedLine & { frame: Frame };
@@ -27,20 +27,9 @@ const NEIGHBOR_HALF_DISTANCE = 3;
 /** The weight of the assumption that the paper is flat. */
 const FLAT_PRIOR_WEIGHT = 10;
 
-function getCorners({ cornerPoints, frame }: FramedLine): Quad {
-  const { left, top, width, height } = frame;
-  return (
-    cornerPoints ?? [
-      { x: left, y: top },
-      { x: left + width, y: top },
-      { x: left + width, y: top + height },
-      { x: left, y: top + height },
-    ]
-  );
-}
-
 function measureLine(line: FramedLine) {
-  const [topLeft, topRight, bottomRight, bottomLeft] = getCorners(line);
+  const [topLeft, topRight, bottomRight, bottomLeft] =
+    line.cornerPoints ?? getFrameCorners(line.frame);
   const start = { x: (topLeft.x + bottomLeft.x) / 2, y: (topLeft.y + bottomLeft.y) / 2 };
   const end = { x: (topRight.x + bottomRight.x) / 2, y: (topRight.y + bottomRight.y) / 2 };
   const width = getDistance(start, end);

@@ -1,4 +1,4 @@
-import { getBoundingFrame, type Frame } from '../../../model/geometry';
+import { getBoundingFrame, getFrameCorners, type Frame } from '../../../model/geometry';
 import type { SourceLine } from '../../../model/reading';
 
 /** Offsets into a row's text. `end` is exclusive. */
@@ -43,12 +43,7 @@ export function getHorizontalGap(rowA: Row, spanA: Span, rowB: Row, spanB: Span)
 }
 
 export function createSourceLine(row: Pick<Row, 'pageIndex' | 'text' | 'cells'>): SourceLine {
-  const corners = row.cells
-    .flatMap(({ frame }) => frame ?? [])
-    .flatMap(({ left, top, width, height }) => [
-      { x: left, y: top },
-      { x: left + width, y: top + height },
-    ]);
+  const corners = row.cells.flatMap(({ frame }) => (frame ? getFrameCorners(frame) : []));
   const frame = corners.length > 0 ? getBoundingFrame(corners) : null;
   return { pageIndex: row.pageIndex, text: row.text, frame };
 }

@@ -2,6 +2,7 @@ import { defineFeatures } from '../scoring/evidence';
 import { hasConcept } from '../tokens/keywords';
 import { isDistinctive } from './find-brands';
 import type { Name } from './list-names';
+import { isMisspellingOf } from './mention-evidence';
 
 interface NameAmongBrands {
   name: Name;
@@ -25,6 +26,14 @@ function startsWithDistinctiveBrand(subject: NameAmongBrands): boolean {
   return brand !== undefined && isDistinctive(brand);
 }
 
+/** A logo that OCR misread, on a page that also prints the brand in plain type. */
+function isMisspelledBrand({ name, brands }: NameAmongBrands): boolean {
+  return (
+    !brands.some(({ key }) => name.key.includes(key)) &&
+    brands.some(({ key }) => isMisspellingOf(name.key, key))
+  );
+}
+
 function followsWord({ firstLine: { segment, start, isShortened } }: Name): boolean {
   return isShortened && /[a-z]{2}[^\t]*$/.test(segment.row.foldedText.slice(segment.start, start));
 }
@@ -42,5 +51,6 @@ export const findBrandEvidence = defineFeatures<NameAmongBrands>('brand', {
     ({ name, brands }) => brands.includes(name) && name.text.length > 2 && !precedesWord(name),
   ],
   wrapped: [1.5, ({ name, brands }) => name.lines.length > 1 && brands.includes(name)],
+  misspelled: [-3, isMisspelledBrand],
   inSentence: [-2, ({ name, brands }) => followsWord(name) && brands.includes(name)],
 });

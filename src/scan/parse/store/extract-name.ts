@@ -20,6 +20,7 @@ const NAME_ENDINGS = [
   /\s(?:store|no|nr|reg)\W{0,2}\d+$/,
   /[\s-]+\d{3,}\W*$/,
   /\s?\([^()]*\d{4}/, // A company number
+  /\s?<\w+>/,
   /\s[a-z]{0,2}\d{5,}/,
   /\s\(?\d{3}[\s).-]+\d{3}[\s.-]\d{4}/, // A phone number
   /(?:\s[-|*/]\s|\s?[·•]\s?|,\s?(?! ?(?:inc|llc|ltd)\b))(?=.*\d)/, // An address
@@ -61,12 +62,14 @@ function findNameEnd(segment: Segment, start: number): number {
   return Math.min(segment.end, ...endings.filter((offset) => offset > start && offset !== typeEnd));
 }
 
-/** Joins letter-spaced words (`O A K`), repairs `DEP0T`, and drops a sentence's full stop. */
+/** Joins letter-spaced words (`O A K`), repairs `DEP0T` and `Ada ' s`, and drops a sentence's full stop. */
 function tidyName(text: string): string {
   return text
     .replace(/(?<!\S)(?:[A-Z] ){2,}[A-Z](?!\S)/g, (letters) => letters.replaceAll(' ', ''))
-    .replace(/(?<=[A-Z])[01](?=[A-Z])/g, (digit) => (digit === '0' ? 'O' : 'I'))
+    .replace(/(?<=[A-Z]0?)[01](?=0?[A-Z])/g, (digit) => (digit === '0' ? 'O' : 'I'))
     .replace(/(?<=[A-Za-z])[01](?=[a-z])/g, (digit) => (digit === '0' ? 'o' : 'l'))
+    .replace(/(?<=[a-z]) 1 (?=[a-z])|(?<=[a-z][il])1\b/g, 'l')
+    .replace(/(?<=[a-z]) ?' ?(?=s\b)/gi, "'")
     .replace(/(?<=[^\s.]{5})\.+$/, '')
     .replace(/^\(([^()]*)\)$|^([^()]*)\)$/, '$1$2')
     .replace(/^[^"]*"[^"]*$/, '$&"');

@@ -88,7 +88,17 @@ function isTown(subject: NameOnPage): boolean {
   );
 }
 
-function isMisspellingOf(key: string, rightKey: string): boolean {
+/** `Oak Cafe - Fairview`, where the address shows that the rest of the line is the branch. */
+function isFollowedByPlace(subject: NameOnPage): boolean {
+  const { segment, end } = subject.name.lastLine;
+  const textAfter = segment.row.foldedText.slice(end, segment.end);
+  return (
+    /^(?:,|\s[-@|])\s/.test(textAfter) &&
+    findMentions(subject, createTextKey(textAfter)).some(({ isAddress }) => isAddress)
+  );
+}
+
+export function isMisspellingOf(key: string, rightKey: string): boolean {
   if (key.includes(rightKey) || rightKey.startsWith(key)) return false;
   return (
     Math.abs(key.length - rightKey.length) <= 3 && leven(key, rightKey) <= rightKey.length * 0.4
@@ -163,6 +173,7 @@ export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
         ({ isAddress }) => isAddress,
       ),
   ],
+  beforePlace: [2.5, isFollowedByPlace],
   lacksFirstLetters: [-1.5, lacksFirstLetters],
   incomplete: [-2, isIncomplete],
   equalsDomain: [1.5, (subject) => listDomainKeys(subject).includes(subject.name.key)],

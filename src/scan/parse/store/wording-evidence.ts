@@ -3,10 +3,10 @@ import { defineFeatures } from '../scoring/evidence';
 import { hasConcept } from '../tokens/keywords';
 import type { NameLine } from './extract-name';
 import { isAddressLine, isContactLine, isRegistrationLine } from './line-kinds';
-import { createName, getBoilerplateShare, hasTransactionData, type Name } from './list-names';
+import { getBoilerplateShare, hasTransactionData, type Name } from './list-names';
 import { isCity } from './cities';
 
-function endsWithLegalSuffix({ keywords, end }: NameLine): boolean {
+export function endsWithLegalSuffix({ keywords, end }: NameLine): boolean {
   return keywords.some((keyword) => {
     const isDistinctive = keyword.end - keyword.start > 3;
     return hasConcept([keyword], 'legalSuffix') && (isDistinctive || keyword.end >= end - 1);
@@ -32,7 +32,7 @@ export function getGenericLength({ keywords }: NameLine): number {
     .reduce((length, { start, end }) => length + end - start, 0);
 }
 
-function isGenericLine(line: NameLine): boolean {
+export function isGenericLine(line: NameLine): boolean {
   const genericLength = getGenericLength(line);
   return genericLength > 0 && genericLength >= createTextKey(line.text).length - 1;
 }
@@ -40,32 +40,6 @@ function isGenericLine(line: NameLine): boolean {
 /** Several generic words can make a name, as in "Thai Kitchen". One cannot. */
 export function isGenericWord({ keywords, lines }: Name): boolean {
   return keywords.length === 1 && lines.every(isGenericLine);
-}
-
-/** A line such as "Pizza - Pasta - Subs". */
-function isListOfGoods({ keywords }: NameLine): boolean {
-  return keywords.length > 2 && hasConcept(keywords.slice(-1), 'descriptor');
-}
-
-function hasUnevenLines({ lines }: Name): boolean {
-  const heights = lines.map(({ segment }) => segment.height);
-  return Math.max(...heights) > 1.35 * Math.min(...heights);
-}
-
-/** A logo, and the same name again in type below it. */
-function repeatsItself({ lines }: Name): boolean {
-  const keys = lines.map(({ text }) => createTextKey(text));
-  return keys.some((key, index) =>
-    keys
-      .slice(index + 1)
-      .some((later) => later.includes(key.slice(0, 5)) || later.includes(key.slice(-5))),
-  );
-}
-
-function hasConnector({ lines }: Name): boolean {
-  return /(?:&|\band|\bof|\bthe|\bde|\bla)\n|\n(?:&|and\b|of\b|\(\w+\) \w)/i.test(
-    lines.map(({ text }) => text).join('\n'),
-  );
 }
 
 function getFragmentShare({ foldedText }: Name): number {
@@ -89,7 +63,7 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
   ],
   businessType: [1.2, ({ keywords }) => hasConcept(keywords, 'businessType')],
   genericWord: [-1.5, isGenericWord],
-  branchLabel: [-3, ({ key }) => /^(?:store|shop)\d+$/.test(key)],
+  branchLabel: [-5, ({ key }) => /^(?:store|shop)\d+$/.test(key)],
   genericOnly: [-2.8, ({ lines }) => lines.every(isGenericLine)],
   boilerplateShare: [-3, getBoilerplateShare],
   boilerplateOnly: [-3, (name) => getBoilerplateShare(name) > 0.85],
@@ -147,47 +121,4 @@ export const findWordingEvidence = defineFeatures<Name>('store', {
     ({ text }) => /[A-Z]{2}[a-z]|[a-z][A-Z]{2}|\b[a-z][A-Z]|[a-z][A-Z]\b(?<!mbH)/.test(text),
   ],
   lowerCaseWords: [-1, ({ text }) => (text.match(/ [a-z]{3}/g) ?? []).length > 1],
-  wrappedBoilerplate: [
-    -2,
-    ({ lines }) =>
-      lines.length > 1 &&
-      lines.some((line) =>
-        hasConcept(line.keywords, 'title', 'metadata', 'greeting', 'deadline', 'slogan'),
-      ),
-  ],
-  wrappedFragment: [
-    -1.5,
-    ({ lines }) => lines.length > 1 && lines.some(({ text }) => /^[a-z]|^.{0,2}$/.test(text)),
-  ],
-  wrappedBeforeOwnName: [
-    -0.8,
-    ({ lines, lastLine }) =>
-      lines.length > 1 && lastLine.text.includes(' ') && !isGenericLine(lastLine),
-  ],
-  wrapped: [-1, ({ lines }) => lines.length - 1],
-  wrappedUnevenly: [-1, hasUnevenLines],
-  wrappedRepeat: [-3, repeatsItself],
-  wrappedAtConnector: [2, hasConnector],
-  wrappedGenericEnd: [
-    1.5,
-    ({ lines, lastLine }) =>
-      lines.length > 1 && isGenericLine(lastLine) && !isListOfGoods(lastLine),
-  ],
-  wrappedGenericStart: [
-    1,
-    ({ lines, firstLine }) => lines.length > 1 && isGenericWord(createName(firstLine)),
-  ],
-  wrappedSingleWords: [
-    1,
-    ({ lines }) => lines.length > 1 && lines.every(({ text }) => text.length <= 10),
-  ],
-  wrappedAfterSuffix: [-3, ({ lines }) => lines.slice(0, -1).some(endsWithLegalSuffix)],
-  wrappedBeforeFullName: [
-    -3,
-    (name) =>
-      name.lines.length > 1 &&
-      hasLegalSuffix(name) &&
-      name.lastLine.text.length > 20 &&
-      !hasConnector(name),
-  ],
 });

@@ -17,13 +17,15 @@ export interface AmountToken extends Span {
 type AmountReading = Pick<AmountToken, 'value' | 'form'>;
 
 const WHOLE_PART = "[1-9]\\d{0,2}(?:,\\d\\d)*(?:[.,']\\d{3})+|\\d{1,9}";
-const FRACTION = '(?:[.,]{1,2}|:(?=-$))(\\d{1,4}|--?)|(?: [.,] ?|[.,]\\s)(\\d\\d)';
+const FRACTION = '(?:[.,]{1,2}|:(?=-$))(\\d{1,4}|--?)|(?: [.,] ?|[.,]\\s|[·€])(\\d\\d)';
 const NUMBER = new RegExp(
   `(?<!\\d)(?:(${WHOLE_PART})(?:${FRACTION})?|(?<![a-z.,])[.,](\\d\\d))(?![.,]?\\d)`,
   'g',
 );
-/** `27 13` or `58-41` at the end of a row. */
-const LOST_SEPARATOR = /(?<![\d.,-])(\d{1,4})[\s:;'_-](\d\d)(?=\W{0,3}$)/;
+/** `27 13`, `27:13` or `58-41` at the end of a row. */
+const LOST_SEPARATOR = /(?<![\d.,-])\d{1,4}(?:[:;] ?|[\s'_=-])\d\d(?=\W{0,3}$)/;
+/** `1 3.50` or `13.5 0` at the end of a row. OCR puts spaces between digits of double width. */
+const SPACED_DIGITS = /(?<![\d.,] ?)(?=[\d., ]*\d \d)\d(?: ?\d){0,4} ?[.,] ?\d ?\d(?=\W{0,3}$)/;
 /** With a decimal point, `2 150.00` is usually a quantity and a price, unless it stands alone. */
 const SPACE_GROUPED =
   /(?<![\d.,])[1-9]\d{0,2}(?: \d{3})+(?=,[\d-]|\s?[^\d\s.]{0,3}$| ?(?:[€$]|k[cr]|zl|ft)\t)|(?<=(?:^|\t|[:$€£]|\b[a-z]{3}|total) ?)[1-9]\d{0,2}(?: \d{3})+(?=\.\d\d(?:.*\d \d{3}\.\d\d)?\D*$)/g;
@@ -86,9 +88,10 @@ export function findAmounts(text: string, exponent: number): AmountToken[] {
     const fraction = match[2] ?? match[3] ?? match[4] ?? '';
     addTokens(match, readNumber(match[1] ?? '0', fraction, exponent));
   }
-  if (splitAmount) {
-    const value = Number(`${splitAmount[1]}${splitAmount[2]}`);
-    addTokens(splitAmount, [{ value, form: 'repaired' }]);
+  const damagedAmount = exponent === 2 ? (SPACED_DIGITS.exec(groupedText) ?? splitAmount) : null;
+  if (damagedAmount) {
+    const value = Number(damagedAmount[0].replace(/\D/g, ''));
+    addTokens(damagedAmount, [{ value, form: 'repaired' }]);
   }
   return tokens;
 }

@@ -27,7 +27,8 @@ function readMark(row: KeywordRow, text: string, start: number): CurrencyMark | 
   const before = row.foldedText.slice(0, start);
   const after = row.foldedText.slice(end);
   const isInsideNumber = /\d$/.test(before) && /^\d/.test(after);
-  if (isInsideNumber) return null;
+  const isDecimalSeparator = text === '€' && /^\d\d(?![\d.,])/.test(after);
+  if (isInsideNumber && !isDecimalSeparator) return null;
   const isBesideNumber = /\d\s?$/.test(before) || /^[\s.:]{0,2}-?\d/.test(after);
   const isBesidePrice = PRICE_BEFORE.test(before) || PRICE_AFTER.test(after);
   const numberNeighbor = isBesideNumber ? 'number' : 'none';

@@ -141,11 +141,15 @@ function splitsNextPhrase(text: CompactText, { start, end }: PhraseMatch): boole
   );
 }
 
+/** A phrase as printed wins over a longer one with a confused character: `TAX1` is not `TAXI`. */
 function matchExactly(text: CompactText, start: number): PhraseMatch | null {
+  const matches = matchShapes(text, start);
+  const isAcceptable = (match: PhraseMatch) =>
+    isComplete(text, match) && !splitsNextPhrase(text, match);
   return (
-    matchShapes(text, start).find(
-      (match) => isComplete(text, match) && !splitsNextPhrase(text, match),
-    ) ?? null
+    matches.find((match) => !match.isApproximate && isAcceptable(match)) ??
+    matches.find((match) => match.isApproximate && isAcceptable(match)) ??
+    null
   );
 }
 

@@ -24,5 +24,9 @@ let monthByName: Map<string, number> | undefined;
 /** The month, counted from 1, that `foldedWord` names or abbreviates in any language. */
 export function findMonth(foldedWord: string): number | undefined {
   monthByName ??= buildMonthIndex();
-  return monthByName.get(foldedWord.replaceAll('0', 'o').replaceAll('1', 'l'));
+  const repairedWord = foldedWord
+    .replaceAll('0', 'o')
+    .replaceAll('1', 'l')
+    .replace(/^[hn](?=a)/, 'm');
+  return monthByName.get(repairedWord);
 }

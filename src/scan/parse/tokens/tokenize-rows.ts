@@ -3,7 +3,8 @@ import type { Span } from '../layout/row';
 import { findAmounts, type AmountToken } from './amounts';
 import { findAdjacentMarks, findCurrencyMarks } from './currency-marks';
 import { findDates, type DateToken } from './dates';
-import type { KeywordRow } from './keywords';
+import { hasConcept, type KeywordRow } from './keywords';
+import { repairDigits } from './repair-digits';
 
 export interface TokenRow extends KeywordRow {
   /** The position among the rows of all pages. */
@@ -15,18 +16,8 @@ export interface TokenRow extends KeywordRow {
   amounts: AmountToken[];
 }
 
-const DIGIT_BY_LETTER: Record<string, string> = { o: '0', l: '1', i: '1', s: '5', b: '8', z: '2' };
-/** Letters inside a number (`1O.5O`), in its decimals (`3.2S`) or at its start (`O.47`). */
-const MISREAD_DIGITS =
-  /(?<=\d[.,/-]?)[oli]{1,2}(?=[.,/-]?\d)|(?<=[\do][.,])[\dolisb]{2}(?![a-z\d.])|(?<=^|[^a-z]|rm)[olibz](?=\d*[.,/]\d\d)/g;
 const TIME = /(?<![\d.,])(?:[01]?\d|2[0-3]) ?: ?[0-5]\d(?::[0-5]\d)?(?![.,]?\d)/g;
 const RATE = /(?<!\d)(\d{1,2}(?:[.,] ?\d{0,4})?)\s?%/g;
-
-function repairDigits(foldedText: string): string {
-  return foldedText.replace(MISREAD_DIGITS, (letters) =>
-    letters.replace(/[a-z]/g, (letter) => DIGIT_BY_LETTER[letter] ?? letter),
-  );
-}
 
 function maskText(text: string): string {
   return '~'.repeat(text.length);
@@ -36,6 +27,15 @@ function maskSpan(text: string, { start, end }: Span): string {
   return text.slice(0, start) + maskText(text.slice(start, end)) + text.slice(end);
 }
 
+/** `TOTAL 13:50` is an amount whose decimal point was misread, and no time of day. */
+function isTotalWithColon({ keywords, foldedText }: KeywordRow): boolean {
+  return (
+    keywords.length === 1 &&
+    hasConcept(keywords, 'total', 'finalTotal', 'subtotal') &&
+    /^\D*\d+: ?\d\d\W*$/.test(foldedText)
+  );
+}
+
 function tokenizeRow(row: KeywordRow, index: number, exponent: number): TokenRow {
   if (!/\d/.test(row.foldedText)) {
     return { ...row, index, dates: [], hasTime: false, rates: [], amounts: [] };
@@ -43,7 +43,9 @@ function tokenizeRow(row: KeywordRow, index: number, exponent: number): TokenRow
   const text = repairDigits(row.foldedText);
   const dates = findDates(text);
   const textWithoutDates = dates.filter((date) => !date.isDamaged).reduce(maskSpan, text);
-  const textWithoutTimes = textWithoutDates.replace(TIME, maskText);
+  const textWithoutTimes = isTotalWithColon(row)
+    ? textWithoutDates
+    : textWithoutDates.replace(TIME, maskText);
   const rates = [...textWithoutTimes.matchAll(RATE)].map((match) =>
     parseFloat(match[0].replace(/[.,] ?/, '.')),
   );

@@ -13,6 +13,7 @@ export const czech: WordList = {
     gross: 's dph',
     excluding: 'bez',
     tip: 'spropitné',
+    voucher: 'poukaz, poukázka, stravenky',
     discount: 'sleva, ušetřili',
     rounding: 'zaokrouhlení',
     itemCount: 'položek, počet',

@@ -15,6 +15,7 @@ export const dutch: WordList = {
     tip: 'fooi',
     fee: 'verzendkosten, toeslag',
     discount: 'korting, voordeel',
+    voucher: 'cadeaubon, waardebon, cadeaukaart',
     rounding: 'afronding',
     itemCount: 'aantal, artikelen',
     paid: 'betaald, ontvangen, betaling, voldaan, aanbetaling',

@@ -10,6 +10,7 @@ export const finnish: WordList = {
     gross: 'verollinen, brutto',
     tax: 'alv, vero, arvonlisävero',
     including: 'sis, sisältää',
+    voucher: 'lahjakortti',
     discount: 'alennus',
     rounding: 'pyöristys',
     paid: 'maksettu, veloitus',

@@ -16,6 +16,7 @@ export const french: WordList = {
     tip: 'pourboire',
     fee: 'frais, livraison',
     discount: 'remise, remises, rabais, réduction, économie, économies, avantage, escompte',
+    voucher: "bon d'achat, chèque cadeau, carte cadeau, ticket restaurant, titre restaurant",
     rounding: 'arrondi, arrondissement',
     itemCount: 'article, articles, nombre, qté',
     paid: 'payé, paiement, règlement, reçu, réglé, acompte, acomptes, versé',

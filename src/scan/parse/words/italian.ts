@@ -14,6 +14,7 @@ export const italian: WordList = {
     tip: 'mancia',
     fee: 'servizio, coperto, spedizione, bollo',
     discount: 'sconto, sconti, risparmio',
+    voucher: 'buono, buoni pasto',
     rounding: 'arrotondamento',
     itemCount: 'articoli, pezzi',
     paid: 'pagato, pagamento',

@@ -12,6 +12,7 @@ export const malay: WordList = {
     including: 'termasuk, selepas',
     excluding: 'tidak termasuk, sebelum, tanpa',
     fee: 'caj perkhidmatan',
+    voucher: 'baucar',
     discount: 'diskaun, diskon, potongan, penjimatan',
     rounding: 'pembundaran, pelarasan, penggenapan, pembulatan',
     itemCount: 'kuantiti, barang',

@@ -12,6 +12,7 @@ export const polish: WordList = {
     taxBase: 'sprzedaż opodatkowana, sprzedaż opodatk, sprzed opod, sp op',
     including: 'w tym',
     tip: 'napiwek',
+    voucher: 'bon towarowy, karta podarunkowa',
     discount: 'rabat, opust, upust',
     paid: 'zapłacono, wpłata, płatność',
     cash: 'gotówka',

@@ -13,6 +13,7 @@ export const portuguese: WordList = {
     tip: 'gorjeta',
     fee: 'serviço, frete, portes',
     discount: 'desconto, descontos, poupança, poupou',
+    voucher: 'vale, cartão presente',
     rounding: 'arredondamento',
     itemCount: 'itens, artigos, qtd, qtde',
     paid: 'pago, entregue, recebido, pagamento',

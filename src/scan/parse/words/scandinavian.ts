@@ -16,6 +16,7 @@ export const scandinavian: WordList = {
     including: 'inkl, varav, heraf, herav',
     excluding: 'exkl, ekskl, eks, uden, uten, utan',
     tip: 'dricks, drikkepenge',
+    voucher: 'presentkort, gavekort',
     discount: 'rabatt, rabat',
     rounding: 'avrundning, öresavrundning, öresutjämning, afrunding, avrunding, øreavrunding',
     itemCount: 'antal, antall, varor, vara, varer',

@@ -13,6 +13,7 @@ export const spanish: WordList = {
     tip: 'propina',
     fee: 'servicio, envío, recargo',
     discount: 'descuento, dto, ahorro',
+    voucher: 'vale, tarjeta regalo',
     rounding: 'redondeo',
     itemCount: 'artículos, unidades, cantidad',
     paid: 'entregado, entrega, pagado, pago, recibido',

@@ -14,6 +14,7 @@ export const AMOUNT_CONCEPTS = [
   'tip',
   'fee',
   'discount',
+  'voucher', // A discount above the total, and a payment below it
   'rounding',
   'itemCount',
   'paid',

@@ -1,4 +1,11 @@
-import { getValues, readRows } from '../../../../test/fixtures/printed-text';
+import {
+  createPrintedPage,
+  getValues,
+  PARSE_CONTEXT,
+  readRows,
+  ROW_HEIGHT,
+} from '../../../../test/fixtures/printed-text';
+import { parseReceipt } from '../parse-receipt';
 
 test.each([
   [
@@ -249,3 +256,23 @@ test('a total with the only minus sign on a paid receipt is filled in as doubtfu
     isDoubtful: true,
   });
 });
+
+test.each([-0.8, 0.8])(
+  'an amount column that is %d rows off is put back by its arithmetic',
+  (rowOffset) => {
+    const text = `
+Subtotal      39.00
+Tax            3.50
+Total         42.50
+Cash          50.00
+Change         7.50`;
+    const page = createPrintedPage(text, ({ x, y }) => ({
+      x,
+      y: x > 150 ? y + rowOffset * ROW_HEIGHT : y,
+    }));
+    expect(getValues(parseReceipt([page], PARSE_CONTEXT).reading)).toMatchObject({
+      total: 4250,
+      tax: 350,
+    });
+  },
+);

@@ -1,7 +1,7 @@
 import { normalizeFrame } from '../../../model/geometry';
 import type { PageText, RecognizedLine } from '../../../model/recognized-text';
 import { flattenPage, type FlatLine, type FramedLine } from './flatten-page';
-import { groupRows } from './group-rows';
+import { groupRows, isAmountOnly } from './group-rows';
 import { cleanLine, foldCharacters } from './normalize-text';
 import { pairColumns } from './pair-columns';
 import { removeOverlap } from './remove-overlap';
@@ -56,13 +56,25 @@ function hasGeometry(line: RecognizedLine): line is FramedLine {
   );
 }
 
-function buildPageRows(page: PageText, pageIndex: number): Row[] {
+function shiftAmounts(lines: FlatLine[], amountOffset: number): FlatLine[] {
+  const shiftLine = (line: FlatLine) => ({
+    ...line,
+    centerY: line.centerY + amountOffset * line.height,
+  });
+  return lines
+    .map((line) => (isAmountOnly(line.line.text) ? shiftLine(line) : line))
+    .sort((a, b) => a.centerY - b.centerY);
+}
+
+function buildPageRows(page: PageText, pageIndex: number, amountOffset: number): Row[] {
   const lines = page.lines
     .map((line) => ({ ...line, text: cleanLine(line.text) }))
     .filter(({ text }) => text !== '');
   const framedLines = lines.filter(hasGeometry);
   const isFramed = page.width >= 1 && page.height >= 1 && framedLines.length > lines.length / 2;
-  const framedRows = isFramed ? groupRows(flattenPage(framedLines)) : [];
+  const framedRows = isFramed
+    ? groupRows(shiftAmounts(flattenPage(framedLines), amountOffset))
+    : [];
   const plainLines = isFramed ? lines.filter((line) => !hasGeometry(line)) : lines;
   return [
     ...framedRows.map((rowLines) => createFramedRow(rowLines, page, pageIndex)),
@@ -72,8 +84,11 @@ function buildPageRows(page: PageText, pageIndex: number): Row[] {
   ];
 }
 
-/** Stage 1: rebuilds the printed rows of all pages, in reading order. */
-export function buildRows(pages: PageText[]): Row[] {
-  const rowsByPage = pages.map(buildPageRows);
+/**
+ * Stage 1: rebuilds the printed rows of all pages, in reading order. `amountOffset` first moves the
+ * amounts down by that many line heights.
+ */
+export function buildRows(pages: PageText[], amountOffset = 0): Row[] {
+  const rowsByPage = pages.map((page, pageIndex) => buildPageRows(page, pageIndex, amountOffset));
   return rowsByPage.flatMap((rows, index) => removeOverlap(rowsByPage[index - 1] ?? [], rows));
 }

@@ -3,7 +3,7 @@ const DEVICE_PACKAGES = [
   '@op-engineering/op-sqlite',
   '@react-native-ml-kit/text-recognition',
   'react-native-(image-crop-picker|zip-archive)',
-  'expo-(crypto|document-picker|file-system|image-manipulator|localization|print|sharing)',
+  'expo-(crypto|document-picker|file-system|image-manipulator|keep-awake|localization|print|sharing)',
 ];
 
 /** The directories under src/ that each layer may import, besides itself. */

@@ -1,3 +1,4 @@
+import { findUnusedName } from '../../src/model/find-unused-name';
 import type { ExternalDirectory, Sharing } from '../../src/ports/sharing';
 import { createElement } from '../page/create-element';
 import { openFile } from './files';
@@ -9,21 +10,12 @@ declare function showDirectoryPicker(options: {
   mode: 'readwrite';
 }): Promise<FileSystemDirectoryHandle>;
 
-async function findUnusedName(directory: FileSystemDirectoryHandle, fileName: string) {
-  const usedNames = await Array.fromAsync(directory.keys());
-  let name = fileName;
-  for (let copyNumber = 2; usedNames.includes(name); copyNumber++) {
-    name = fileName.replace(/(\.\w+)?$/, ` (${copyNumber})$1`);
-  }
-  return name;
-}
-
 async function pickDirectory(): Promise<ExternalDirectory | null> {
   try {
     const directory = await showDirectoryPicker({ mode: 'readwrite' });
     return {
       async saveFile(path, fileName) {
-        const name = await findUnusedName(directory, fileName);
+        const name = findUnusedName(fileName, await Array.fromAsync(directory.keys()));
         const target = await directory.getFileHandle(name, { create: true });
         await (await openFile(path)).stream().pipeTo(await target.createWritable());
       },

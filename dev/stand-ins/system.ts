@@ -17,6 +17,8 @@ export const system: System = {
   getNow: () => new Date(),
   createId: () => crypto.randomUUID(),
   getLocale: () => locale,
+  // A desktop browser keeps running while its screen is off.
+  acquireWakeLock: () => () => {},
   async computeSha256(bytes) {
     return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as BufferSource));
   },

@@ -1,5 +1,5 @@
 import { mapQuad, rotateSize, type Size } from '../../src/model/geometry';
-import { getImageCorners } from '../../src/scan/crop/polygon';
+import { getImageCorners } from '../../src/model/polygon';
 import { getSampleSize } from '../../src/scan/crop/sample-pixels';
 import { changeExposure } from './lighting';
 import { addThumb, createPaper, createQuadMask, matchPaperColor, placeSource } from './paper';

@@ -15,7 +15,7 @@ import {
   extractAppearanceFeatures,
   extractContextFeatures,
 } from '../../src/scan/crop/maps/paper-features';
-import { clipPolygon, getImageCorners, measureOverlap } from '../../src/scan/crop/polygon';
+import { clipPolygon, getImageCorners, measureOverlap } from '../../src/model/polygon';
 import { extractTextFeatures } from '../../src/scan/crop/maps/text-features';
 import type { Random } from '../../bench/support/random';
 import type { Scene } from './scenes';

@@ -4,7 +4,7 @@ import {
   getFrameCorners,
   type Quad,
 } from '../../src/model/geometry';
-import { getSides, getSignedDistance, interpolatePoints } from '../../src/scan/crop/polygon';
+import { getSides, getSignedDistance, interpolatePoints } from '../../src/model/polygon';
 import { printBanner, shadeFold } from './lighting';
 import type { Placement } from './placement';
 import type { Random } from '../../bench/support/random';

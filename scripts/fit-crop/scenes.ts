@@ -1,6 +1,6 @@
 import { mapQuad, type Quad } from '../../src/model/geometry';
 import { PIXELS_PER_BLOCK, type Pixels, type Plane } from '../../src/scan/crop/grid';
-import { getSides, getSignedDistance } from '../../src/scan/crop/polygon';
+import { getSides, getSignedDistance } from '../../src/model/polygon';
 import {
   composeCloseUp,
   composeCutOut,

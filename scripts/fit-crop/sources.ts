@@ -4,7 +4,7 @@ import { getLabelledCorners, type Row } from '../../bench/crop/rows';
 import { getBoundingFrame, limitLongSide, mapQuad, type Quad } from '../../src/model/geometry';
 import type { SkiaApi } from '../../src/ports/skia';
 import type { Pixels } from '../../src/scan/crop/grid';
-import { getImageCorners } from '../../src/scan/crop/polygon';
+import { getImageCorners } from '../../src/model/polygon';
 import { getSampleSize, readResizedPixels } from '../../src/scan/crop/sample-pixels';
 import { decodePhoto } from '../../src/scan/image/skia-images';
 

@@ -1,6 +1,7 @@
 import type { ExportRow } from '../model/export-row';
 import type { CsvSeparator } from '../model/settings';
 import type { Ports } from '../ports/ports';
+import { createArchiveOptions } from './archive-options';
 import { writeCsv } from './csv';
 import { createFileNamer } from './file-names';
 import { scaleProgress, type ReportProgress } from '../model/progress';
@@ -67,10 +68,10 @@ export async function writeZip(ports: ZipPorts, job: ZipJob): Promise<void> {
   const { stagingDirectory, archivePath, reportProgress, signal } = job;
   const expectedByteCounts = await stageEntries(ports, job);
   const reportZipProgress = scaleProgress(reportProgress, 0.7, 1);
-  await ports.archiver.zip(stagingDirectory, archivePath, {
-    signal,
-    // A cancellation reaches the archiver through `signal`, so this rejection is redundant.
-    onProgress: (fraction) => void reportZipProgress(fraction).catch(() => {}),
-  });
+  await ports.archiver.zip(
+    stagingDirectory,
+    archivePath,
+    createArchiveOptions(reportZipProgress, signal),
+  );
   await verifyEntries(ports, archivePath, expectedByteCounts);
 }

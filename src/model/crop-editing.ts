@@ -1,4 +1,5 @@
 import { mapQuad, rotateCorners, rotatePoint, type Point, type Quad } from './geometry';
+import { isConvexClockwise } from './polygon';
 import type { PageCrop } from './receipt-image';
 
 const UNIT_SIZE = { width: 1, height: 1 };
@@ -9,23 +10,6 @@ const MIN_CORNER_DISTANCE = 0.03;
 export function getDisplayedCorners({ corners, quarterTurns }: PageCrop): Quad {
   const turnedCorners = mapQuad(corners, (corner) => rotatePoint(corner, UNIT_SIZE, quarterTurns));
   return rotateCorners(turnedCorners, quarterTurns);
-}
-
-/** Positive when `point` is on the inner side of a clockwise outline's edge. */
-function getSignedDistance(edgeStart: Point, edgeEnd: Point, point: Point): number {
-  const edgeX = edgeEnd.x - edgeStart.x;
-  const edgeY = edgeEnd.y - edgeStart.y;
-  const crossProduct = edgeX * (point.y - edgeStart.y) - edgeY * (point.x - edgeStart.x);
-  return crossProduct / Math.hypot(edgeX, edgeY);
-}
-
-function isConvexAndClockwise(corners: Quad): boolean {
-  return [0, 1, 2, 3].every((quarterTurns) => {
-    const [edgeStart, edgeEnd, ...otherCorners] = rotateCorners(corners, quarterTurns);
-    return otherCorners.every(
-      (corner) => getSignedDistance(edgeStart, edgeEnd, corner) >= MIN_CORNER_DISTANCE,
-    );
-  });
 }
 
 function clampFraction(value: number): number {
@@ -39,7 +23,7 @@ export function moveCropCorner(crop: PageCrop, cornerIndex: number, target: Poin
   const movedCorners = mapQuad(displayedCorners, (corner) =>
     corner === displayedCorners[cornerIndex] ? position : corner,
   );
-  if (!isConvexAndClockwise(movedCorners)) return crop;
+  if (!isConvexClockwise(movedCorners, MIN_CORNER_DISTANCE)) return crop;
   const inverseTurns = (4 - crop.quarterTurns) % 4;
   const corners = getDisplayedCorners({ corners: movedCorners, quarterTurns: inverseTurns });
   return { ...crop, corners };

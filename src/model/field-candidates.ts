@@ -1,6 +1,7 @@
-import { formatDay, type DateFormat } from './day';
+import { formatDay } from './day';
 import { formatDecimal } from './money';
 import type { Candidate, FieldReading, Reading } from './reading';
+import type { FormFormat } from './receipt-form';
 
 /** The typed fields that a line of the scan can fill. */
 export type ScannedFieldName = 'store' | 'date' | 'total' | 'tax';
@@ -17,7 +18,7 @@ function formatCandidates<Value>(
 export function listFieldCandidates(
   reading: Reading | null,
   name: ScannedFieldName | 'currency',
-  dateFormat: DateFormat,
+  { dateFormat, decimalSeparator }: FormFormat,
 ): Candidate<string>[] {
   if (!reading) return [];
   switch (name) {
@@ -29,7 +30,7 @@ export function listFieldCandidates(
     case 'total':
     case 'tax':
       return formatCandidates(reading[name], (amountMinor) =>
-        formatDecimal(amountMinor, reading.amountCurrency),
+        formatDecimal(amountMinor, reading.amountCurrency, decimalSeparator),
       );
   }
 }

@@ -2,7 +2,12 @@ import { buildFieldReading, buildReading } from '../../test/fixtures/readings';
 import { buildReceipt } from '../../test/fixtures/receipts';
 import { createFormSuggestion, filterOcrFields } from './form-suggestion';
 
-const CONTEXT = { dateFormat: 'dmy', defaultCurrency: 'EUR', today: '2027-01-07' };
+const CONTEXT = {
+  dateFormat: 'dmy',
+  decimalSeparator: '.',
+  defaultCurrency: 'EUR',
+  today: '2027-01-07',
+};
 const REMEMBERED_STORE = { store: 'Oak Hardware', categoryId: 'supplies', paymentMethod: 'card' };
 
 function suggestForScan({ store = 'OAK HARDWARE', isDoubtful = false, receipt, ...sources }) {

@@ -1,7 +1,12 @@
-import type { DateFormat, Day } from './day';
+import type { Day } from './day';
 import { isUnreadable, type Reading } from './reading';
 import { OCR_FIELD_NAMES, type OcrFields, type Receipt } from './receipt';
-import { createFormValues, type FormFieldName, type ReceiptFormValues } from './receipt-form';
+import {
+  createFormValues,
+  type FormFieldName,
+  type FormFormat,
+  type ReceiptFormValues,
+} from './receipt-form';
 import type { RememberedStore } from './remembered-store';
 import { areStoreKeysAlike, createStoreKey } from './store-name';
 
@@ -21,8 +26,7 @@ interface SuggestionSources {
   rememberedStore: RememberedStore | null;
 }
 
-interface SuggestionContext {
-  dateFormat: DateFormat;
+interface SuggestionContext extends FormFormat {
   defaultCurrency: string;
   today: Day;
 }
@@ -30,12 +34,12 @@ interface SuggestionContext {
 function suggestStoredValues(
   receipt: Receipt,
   reading: Reading | null,
-  dateFormat: DateFormat,
+  format: FormFormat,
 ): FormSuggestion {
   const scannedNames = OCR_FIELD_NAMES.filter((name) => name in receipt.ocrFields);
   const isDraft = receipt.status === 'draft';
   return {
-    values: createFormValues(receipt, dateFormat),
+    values: createFormValues(receipt, format),
     origins: Object.fromEntries(scannedNames.map((name) => [name, 'scanned'])),
     doubtfulNames: new Set(scannedNames.filter((name) => isDraft && reading?.[name]?.isDoubtful)),
   };
@@ -66,13 +70,13 @@ function applyRememberedStore(suggestion: FormSuggestion, remembered: Remembered
 
 export function createFormSuggestion(
   { receipt, isEdited, reading, rememberedStore }: SuggestionSources,
-  { dateFormat, defaultCurrency, today }: SuggestionContext,
+  { defaultCurrency, today, ...format }: SuggestionContext,
 ): FormSuggestion {
   const isBlank = !isEdited && reading !== null && isUnreadable(reading);
   const initialReceipt = isBlank
     ? { ...receipt, date: today, currency: defaultCurrency, paymentMethod: null, ocrFields: {} }
     : receipt;
-  const suggestion = suggestStoredValues(initialReceipt, reading, dateFormat);
+  const suggestion = suggestStoredValues(initialReceipt, reading, format);
   if (!isEdited && rememberedStore) applyRememberedStore(suggestion, rememberedStore);
   return suggestion;
 }

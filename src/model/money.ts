@@ -3,12 +3,16 @@ import { getCurrencyExponent } from './currency';
 /** Keeps the sum of 90,000 maximal amounts below `Number.MAX_SAFE_INTEGER`. */
 export const MAX_AMOUNT_MINOR = 99_999_999_999;
 
-/** Formats minor units with a dot and no grouping, whatever the locale: `1234.56`. */
-export function formatDecimal(amountMinor: number, currency: string): string {
+export function getDecimalSeparator(locale: string): string {
+  return new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
+}
+
+/** Formats minor units with no grouping: `1234.56`. */
+export function formatDecimal(amountMinor: number, currency: string, separator = '.'): string {
   const exponent = getCurrencyExponent(currency);
   if (exponent === 0) return String(amountMinor);
   const digits = String(amountMinor).padStart(exponent + 1, '0');
-  return `${digits.slice(0, -exponent)}.${digits.slice(-exponent)}`;
+  return `${digits.slice(0, -exponent)}${separator}${digits.slice(-exponent)}`;
 }
 
 // Constructing an Intl formatter crosses into native code on Hermes.

@@ -40,6 +40,13 @@ export const FIELD_LABELS: Record<FormFieldName, string> = {
 
 export const FORM_FIELD_NAMES = Object.keys(FIELD_LABELS) as FormFieldName[];
 
+/** How the form writes the values that it is filled with. */
+export interface FormFormat {
+  dateFormat: DateFormat;
+  /** That of the locale, which is also the one on the decimal keypad. */
+  decimalSeparator: string;
+}
+
 interface ValidationContext {
   /** The status that the receipt is being saved with. */
   status: ReceiptStatus;
@@ -118,13 +125,16 @@ export function parseFormValues(values: ReceiptFormValues, context: ValidationCo
   return { fields, errors };
 }
 
-export function createFormValues(fields: ReceiptFields, dateFormat: DateFormat): ReceiptFormValues {
+export function createFormValues(
+  fields: ReceiptFields,
+  { dateFormat, decimalSeparator }: FormFormat,
+): ReceiptFormValues {
   const { store, date, totalMinor, taxMinor, currency, categoryId, paymentMethod, note } = fields;
   return {
     store,
     date: date === null ? '' : formatDay(date, dateFormat),
-    total: totalMinor === null ? '' : formatDecimal(totalMinor, currency),
-    tax: taxMinor === null ? '' : formatDecimal(taxMinor, currency),
+    total: totalMinor === null ? '' : formatDecimal(totalMinor, currency, decimalSeparator),
+    tax: taxMinor === null ? '' : formatDecimal(taxMinor, currency, decimalSeparator),
     currency,
     categoryId,
     paymentMethod,

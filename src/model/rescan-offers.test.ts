@@ -4,13 +4,13 @@ import { listRescanOffers } from './rescan-offers';
 function listOffers(receiptOverrides, scannedValues) {
   const fields = Object.entries(scannedValues).map(([name, value]) => [
     name,
-    { value, confidence: 0.9 },
+    { value, confidence: 0.9, alternatives: [] },
   ]);
   const reading = {
     ...Object.fromEntries(fields),
     amountCurrency: scannedValues.currency ?? 'USD',
   };
-  const context = { dateFormat: 'mdy', today: '2027-01-07' };
+  const context = { dateFormat: 'mdy', decimalSeparator: '.', today: '2027-01-07' };
   return listRescanOffers(buildReceipt(receiptOverrides), reading, context);
 }
 

@@ -1,9 +1,14 @@
-import { formatDay, type DateFormat, type Day } from './day';
-import { formatDecimal } from './money';
+import { type Day } from './day';
+import { listFieldCandidates } from './field-candidates';
 import { acceptValue, rejectInput, type ParseResult } from './parse-result';
 import type { Reading } from './reading';
 import type { OcrFieldName, Receipt } from './receipt';
-import { createFormValues, parseFormValues, type ReceiptFormValues } from './receipt-form';
+import {
+  createFormValues,
+  parseFormValues,
+  type FormFormat,
+  type ReceiptFormValues,
+} from './receipt-form';
 
 const OFFERED_FIELD_NAMES = ['store', 'date', 'currency', 'total', 'tax'] as const;
 
@@ -18,20 +23,8 @@ export interface RescanOffer {
   result: ParseResult<Receipt>;
 }
 
-interface OfferContext {
-  dateFormat: DateFormat;
+interface OfferContext extends FormFormat {
   today: Day;
-}
-
-function formatScannedValues(reading: Reading, dateFormat: DateFormat) {
-  const { store, date, currency, total, tax, amountCurrency } = reading;
-  return {
-    store: store?.value,
-    date: date && formatDay(date.value, dateFormat),
-    currency: currency?.value,
-    total: total && formatDecimal(total.value, amountCurrency),
-    tax: tax && formatDecimal(tax.value, amountCurrency),
-  };
 }
 
 function applyFormValues(
@@ -58,16 +51,15 @@ export function listRescanOffers(
   reading: Reading,
   context: OfferContext,
 ): RescanOffer[] {
-  const currentValues = createFormValues(receipt, context.dateFormat);
-  const scannedValues = formatScannedValues(reading, context.dateFormat);
+  const currentValues = createFormValues(receipt, context);
   const offers = OFFERED_FIELD_NAMES.flatMap((fieldName) => {
     const currentValue = currentValues[fieldName];
-    const scannedValue = scannedValues[fieldName];
+    const scannedValue = listFieldCandidates(reading, fieldName, context)[0]?.value;
     if (!scannedValue || scannedValue === currentValue) return [];
     const values = { ...currentValues, [fieldName]: scannedValue };
     const result = applyFormValues(markAsScanned(receipt, reading, fieldName), values, context);
     // "1280.00" and "1280" are the same amount of yen.
-    const savedValues = result.isValid ? createFormValues(result.value, context.dateFormat) : null;
+    const savedValues = result.isValid ? createFormValues(result.value, context) : null;
     if (savedValues?.[fieldName] === currentValue) return [];
     return [{ fieldName, currentValue, scannedValue, result }];
   });

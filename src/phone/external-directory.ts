@@ -1,17 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
+import { findUnusedName } from '../model/find-unused-name';
 import type { ExternalDirectory } from '../ports/sharing';
 import { getErrorCode } from './error-code';
 import { files, mapWriteError } from './files';
-
-function findUnusedName(directory: Directory, fileName: string): string {
-  const usedNames = new Set(directory.info().files?.map((name) => name.toLowerCase()));
-  const { name: stem, ext: extension } = Paths.parse(fileName);
-  let candidate = fileName;
-  for (let copyNumber = 2; usedNames.has(candidate.toLowerCase()); copyNumber++) {
-    candidate = `${stem}-${copyNumber}${extension}`;
-  }
-  return candidate;
-}
 
 async function copyAndVerify(source: File, directory: Directory): Promise<void> {
   // A document provider's URIs are opaque, so the copy is identified as the entry that is new.
@@ -33,7 +24,7 @@ async function saveFile(directory: Directory, path: string, fileName: string): P
   // A copy into a directory takes the name of its source.
   const source = new File(files.getUri(path));
   const sourceName = source.name;
-  source.rename(findUnusedName(directory, fileName));
+  source.rename(findUnusedName(fileName, directory.info().files ?? []));
   try {
     await mapWriteError(() => copyAndVerify(source, directory));
   } finally {

@@ -1,4 +1,5 @@
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import type { System } from '../ports/system';
 
@@ -6,10 +7,18 @@ import type { System } from '../ports/system';
 const [{ languageTag, regionCode, currencyCode }] = getLocales();
 const locale = { languageTag, regionCode, currencyCode };
 
+let wakeLockCount = 0;
+
 export const system: System = {
   getNow: () => new Date(),
   createId: randomUUID,
   getLocale: () => locale,
+  // Android rejects both calls while the app has no activity, when the screen doesn't matter.
+  acquireWakeLock() {
+    const tag = `job-${wakeLockCount++}`;
+    void Promise.allSettled([activateKeepAwakeAsync(tag)]);
+    return () => void Promise.allSettled([deactivateKeepAwake(tag)]);
+  },
   async computeSha256(bytes) {
     return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource));
   },

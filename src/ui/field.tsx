@@ -2,8 +2,9 @@ import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './icon';
+import { INPUT_STYLES } from './input-styles';
 import { Text } from './text';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, usePalette } from './theme';
+import { SPACING, usePalette } from './theme';
 import { Touchable } from './touchable';
 
 export interface FieldProps {
@@ -56,7 +57,9 @@ function FieldFrame(props: PropsWithChildren<FieldProps & { isFocused?: boolean 
   };
   return (
     <FieldLayout {...fieldProps}>
-      <View style={[styles.box, isFocused && styles.focusedBox, colors]}>{children}</View>
+      <View style={[INPUT_STYLES.box, isFocused && INPUT_STYLES.focusedBox, colors]}>
+        {children}
+      </View>
     </FieldLayout>
   );
 }
@@ -86,7 +89,11 @@ export function TextField(props: TextFieldProps) {
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, { color: palette.ink }]}
+        style={[
+          INPUT_STYLES.input,
+          inputProps.multiline && styles.multiline,
+          { color: palette.ink },
+        ]}
       />
       {accessory}
     </FieldFrame>
@@ -121,23 +128,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
-  },
-  box: {
-    alignItems: 'center',
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    flexDirection: 'row',
-    padding: 1,
-  },
-  focusedBox: { borderWidth: 2, padding: 0 },
-  input: {
-    flex: 1,
-    fontSize: 17,
-    minHeight: MIN_TARGET_SIZE,
-    minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    paddingHorizontal: SPACING.md,
   },
   multiline: { height: 96, paddingVertical: SPACING.md, verticalAlign: 'top' },
   select: {

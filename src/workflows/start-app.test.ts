@@ -1,11 +1,12 @@
 import { rename } from 'node:fs/promises';
 import path from 'node:path';
+import { imageSize } from 'image-size';
 import { listFilesRecursively } from '../../dev/stand-ins/archiver';
 import { FaultInjector, FAULTS } from '../../test/crash/fault-injector';
 import { seedAttachment } from '../../test/fixtures/attachments';
 import { unzipEntries } from '../../test/fixtures/zip-entries';
 import { listStrayFiles, snapshotLibrary } from '../../test/fixtures/library-snapshot';
-import { createPickedFile, encodeBlankPhoto } from '../../test/fixtures/photos';
+import { addExifOrientation, createPickedFile, encodeBlankPhoto } from '../../test/fixtures/photos';
 import { createTestDatabase } from '../../test/stand-ins/database';
 import { createTemporaryDirectory } from '../../test/stand-ins/files';
 import { recordSharedFiles } from '../../test/stand-ins/sharing';
@@ -83,7 +84,7 @@ describe.each([
   });
 });
 
-test('pages and PDFs, but no originals, can be saved out without a database', async () => {
+test('pages and PDFs can be saved out without a database', async () => {
   await seedAttachment(await startApp(ports), page.receiptId, 'bill');
   await ports.database.deleteFile();
   const sharedFiles = recordSharedFiles(ports);
@@ -91,7 +92,39 @@ test('pages and PDFs, but no originals, can be saved out without a database', as
   await shareStoredImages(ports);
 
   const entries = unzipEntries(sharedFiles[0].bytes);
-  expect([...entries.keys()]).toEqual([expect.stringMatching(/^attachments\//), page.filePath]);
+  expect([...entries.keys()]).toEqual([
+    expect.stringMatching(/^attachments\//),
+    page.filePath,
+    `${page.originalPath}.jpg`,
+  ]);
+});
+
+describe('an import that was never read', () => {
+  async function saveOutOriginal(bytes) {
+    await ports.files.writeBytes('originals/unread', bytes);
+    const sharedFiles = recordSharedFiles(ports);
+    await shareStoredImages(ports);
+    return unzipEntries(sharedFiles[0].bytes);
+  }
+
+  test('is saved out without its metadata if it is a photo', async () => {
+    const entries = await saveOutOriginal(addExifOrientation(encodeBlankPhoto(ports.skia), 6));
+    expect(imageSize(entries.get('originals/unread.jpg'))).toEqual({
+      type: 'jpg',
+      width: 400,
+      height: 300,
+    });
+  });
+
+  test('is saved out unchanged if it is a PDF', async () => {
+    const entries = await saveOutOriginal(new Uint8Array(Buffer.from('%PDF-1.7 bill')));
+    expect(Buffer.from(entries.get('originals/unread.pdf')).toString()).toBe('%PDF-1.7 bill');
+  });
+
+  test('does not stop the rest from being saved if it is no image', async () => {
+    const entries = await saveOutOriginal(new Uint8Array([1, 2, 3]));
+    expect([...entries.keys()]).toContain(page.filePath);
+  });
 });
 
 test('the app starts on a full disk, and still removes orphaned files', async () => {

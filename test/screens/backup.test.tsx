@@ -4,6 +4,7 @@ import { snapshotLibrary } from '../fixtures/library-snapshot';
 import { createPickedFile } from '../fixtures/photos';
 import { createSeededServices } from '../fixtures/seeded-services';
 import { recordSharedFiles } from '../stand-ins/sharing';
+import { recordWakeLocks } from '../stand-ins/wake-locks';
 import { pressButton, renderApp } from './render-app';
 
 async function openSettings() {
@@ -25,6 +26,18 @@ function failStatements({ database }, sqlFragment, message) {
       sql.includes(sqlFragment) ? Promise.reject(new Error(message)) : execute(sql, parameters),
     );
 }
+
+test('the screen stays on while a backup is made', async () => {
+  const { ports } = await createSeededServices([{}]);
+  const wakeLocks = recordWakeLocks(ports);
+  ports.archiver.zip = () => new Promise(() => {});
+  await renderApp(ports);
+
+  await openSettings();
+  await pressButton('Back up');
+
+  await waitFor(() => expect(wakeLocks.size).toBe(1));
+});
 
 test('a library is backed up, deleted and restored', async () => {
   const services = await createSeededServices([{ pageCount: 1 }]);

@@ -39,6 +39,16 @@ test('the queue saves a corrected receipt and moves on to the next', async () =>
   ]);
 });
 
+test('amounts are shown with a comma where the locale writes one', async () => {
+  const { ports } = await createSeededServices([{ status: 'draft', totalMinor: 4250 }]);
+  ports.system.getLocale = () => ({ languageTag: 'de-DE', regionCode: 'DE', currencyCode: 'EUR' });
+  await renderApp(ports);
+
+  await pressButton('1 receipt needs review');
+
+  expect(await screen.findByLabelText('Total')).toHaveDisplayValue('42,50');
+});
+
 test('the pager turns to the next page', async () => {
   await openQueue([{ pageCount: 2 }]);
   const layout = { width: 390, height: 230 };

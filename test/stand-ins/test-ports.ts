@@ -18,6 +18,7 @@ function createTestSystem(): System {
     getNow: () => new Date(nowMs++),
     createId: () => randomUUID(),
     getLocale: () => ({ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' }),
+    acquireWakeLock: () => () => {},
     computeSha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()),
   };
 }

@@ -1,6 +1,6 @@
 import { mapQuad, type Quad, type Size } from '../../model/geometry';
 import { fitInPhoto } from './fit-in-photo';
-import { getSides, getSideLengths, intersectSides } from './polygon';
+import { getSides, getSideLengths, intersectSides } from '../../model/polygon';
 
 /** The margin on each side, as a fraction of the quad's shortest side. */
 const MARGIN_FRACTION = 0.03;

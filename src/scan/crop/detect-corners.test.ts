@@ -4,7 +4,7 @@ import { loadNodeSkia } from '../../../test/stand-ins/skia';
 import { getDistance, mapQuad, scalePoint } from '../../model/geometry';
 import { drawImage } from '../image/skia-images';
 import { detectReceiptCorners } from './detect-corners';
-import { clipPolygon, getImageCorners, measureOverlap } from './polygon';
+import { clipPolygon, getImageCorners, measureOverlap } from '../../model/polygon';
 
 const WOOD = '#6b4a2f';
 const RECEIPT = {

@@ -12,7 +12,7 @@ import { collectEvidence } from './maps/evidence';
 import { fitInPhoto } from './fit-in-photo';
 import { WHOLE_REGION, type Pixels } from './grid';
 import { expandAroundPrint } from './keep-print';
-import { computeArea, getSides, intersectSides } from './polygon';
+import { computeArea, getSides, intersectSides } from '../../model/polygon';
 import { isScanOrScreenshot } from './scan-or-screenshot';
 import networks from './weights.json';
 

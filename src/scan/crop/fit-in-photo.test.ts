@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { getShapeCorners, SCENE_SIZE } from '../../../test/fixtures/scenes';
 import { fitInPhoto } from './fit-in-photo';
-import { clipPolygon, getImageCorners, isConvexClockwise, measureOverlap } from './polygon';
+import {
+  clipPolygon,
+  getImageCorners,
+  isConvexClockwise,
+  measureOverlap,
+} from '../../model/polygon';
 
 const rectangles = fc
   .record({

@@ -8,7 +8,7 @@ import {
   isConvexClockwise,
   measureOverlap,
   type Line,
-} from './polygon';
+} from '../../model/polygon';
 
 /** Clamping may cut off a sliver this small, which the crop's margin restores. */
 const MAX_LOST_SHARE = 0.01;

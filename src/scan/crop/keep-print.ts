@@ -1,7 +1,7 @@
 import type { Quad } from '../../model/geometry';
 import type { Evidence } from './maps/evidence';
 import { BLOCK_SIDE } from './grid';
-import { getSideLengths, getSides, interpolatePoints, intersectSides } from './polygon';
+import { getSideLengths, getSides, interpolatePoints, intersectSides } from '../../model/polygon';
 
 const MIN_INK = 0.5;
 const MIN_TEXT_PROBABILITY = 0.9;

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Frame, Size } from '../../model/geometry';
 import type { SkiaApi } from '../../ports/skia';
-import { drawImage } from '../image/skia-images';
+import { consumeImage, drawImage } from '../image/skia-images';
 import { PIXELS_PER_BLOCK, WHOLE_REGION, type Pixels } from './grid';
 
 /** A constant pixel count makes the detector's time independent of the photo's size and shape. */
@@ -31,18 +31,15 @@ function resizeImage(skia: SkiaApi, image: SkImage, size: Size, region = WHOLE_R
 }
 
 export function readResizedPixels(skia: SkiaApi, image: SkImage, size: Size): Pixels {
-  const resized = resizeImage(skia, image, size);
-  try {
-    const rgba = resized.readPixels(0, 0, {
+  const rgba = consumeImage(resizeImage(skia, image, size), (resized) =>
+    resized.readPixels(0, 0, {
       ...size,
       colorType: skia.ColorType.RGBA_8888,
       alphaType: skia.AlphaType.Unpremul,
-    });
-    if (!rgba) throw new Error(`readPixels failed for ${size.width}x${size.height}`);
-    return { ...size, rgba: new Uint8Array(rgba) };
-  } finally {
-    resized.dispose();
-  }
+    }),
+  );
+  if (!rgba) throw new Error(`readPixels failed for ${size.width}x${size.height}`);
+  return { ...size, rgba: new Uint8Array(rgba) };
 }
 
 /** Returns a small copy of `region` of `photo`. Supersampling 2× costs far less than mipmaps. */
@@ -53,15 +50,8 @@ export function samplePixels(skia: SkiaApi, photo: SkImage, region: Frame): Pixe
   };
   const isZoomed = region.width * region.height < 1;
   const size = getSampleSize(regionSize, isZoomed ? ZOOMED_PIXEL_COUNT : SAMPLE_PIXEL_COUNT);
-  const supersampled = resizeImage(
-    skia,
-    photo,
-    { width: 2 * size.width, height: 2 * size.height },
-    region,
+  const doubledSize = { width: 2 * size.width, height: 2 * size.height };
+  return consumeImage(resizeImage(skia, photo, doubledSize, region), (supersampled) =>
+    readResizedPixels(skia, supersampled, size),
   );
-  try {
-    return readResizedPixels(skia, supersampled, size);
-  } finally {
-    supersampled.dispose();
-  }
 }

@@ -2,7 +2,7 @@ import type { Quad } from '../../model/geometry';
 import { LOG_LEVELS } from './measure/cells';
 import { BLOCK_SIDE, PIXELS_PER_BLOCK, type Pixels } from './grid';
 import type { Blocks } from './measure/measure-photo';
-import { getSides, getSignedDistance } from './polygon';
+import { getSides, getSignedDistance } from '../../model/polygon';
 
 /** Sensor noise and shading keep any one level of a photographed surface below this share. */
 const MIN_FLAT_SHARE = 0.3;

@@ -9,7 +9,7 @@ import {
 import { loadNodeSkia } from '../../../test/stand-ins/skia';
 import { getFrameCorners } from '../../model/geometry';
 import { createStraighteningMatrix } from './perspective';
-import { renderPage, renderPreview, renderRotatedPage, rotateOcrCopy } from './render-page';
+import { renderPage, renderRotatedPage, renderWholePhoto, rotateOcrCopy } from './render-page';
 
 let skia;
 
@@ -107,7 +107,7 @@ test('rendering disposes of every image and surface', async () => {
 
   const { ocrCopy } = await renderPage(skia, photoBytes);
   await rotateOcrCopy(skia, ocrCopy, 1);
-  await renderPreview(skia, photoBytes);
+  await renderWholePhoto(skia, photoBytes, 100);
 
   expect(liveObjects.size).toBe(0);
 });

@@ -14,7 +14,6 @@ import { consumeImage, decodePhoto, getImageSize } from './skia-images';
 import { scaleImage, straightenPhoto } from './transform-image';
 
 export const OCR_MAX_SIDE = 4000;
-const PREVIEW_MAX_SIDE = 1600;
 const STORED_JPEG_QUALITY = 80;
 const OCR_JPEG_QUALITY = 92;
 /** Three times the size that the list shows. */
@@ -129,11 +128,15 @@ export async function rotateOcrCopy(
   });
 }
 
-/** The whole photo, upright and small enough to display. */
-export function renderPreview(skia: SkiaApi, photoBytes: Uint8Array): Promise<EncodedImage> {
+/** The whole photo, upright, without metadata, and with a long side of at most `maxSide`. */
+export function renderWholePhoto(
+  skia: SkiaApi,
+  photoBytes: Uint8Array,
+  maxSide: number,
+): Promise<EncodedImage> {
   return runExclusively(() =>
     consumeImage(decodePhoto(skia, photoBytes), (photo) =>
-      encodeScaledImage(skia, photo, limitLongSide(getImageSize(photo), PREVIEW_MAX_SIDE)),
+      encodeScaledImage(skia, photo, limitLongSide(getImageSize(photo), maxSide)),
     ),
   );
 }

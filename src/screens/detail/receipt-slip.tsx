@@ -4,7 +4,8 @@ import { PAYMENT_METHOD_LABELS, type Receipt } from '../../model/receipt';
 import { chooseAmountVariant } from '../../ui/amount-variant';
 import { Slip } from '../../ui/slip';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING, usePalette } from '../../ui/theme';
+import { SPACING, usePalette } from '../../ui/theme';
+import { DraftBadge } from '../shared/draft-badge';
 import { useCategories } from '../shared/queries';
 import { useFormatters } from '../shared/use-formatters';
 
@@ -31,13 +32,7 @@ export function ReceiptSlip({ receipt }: { receipt: Receipt }) {
   const { fontScale } = useWindowDimensions();
   return (
     <Slip>
-      {receipt.status === 'draft' && (
-        <View style={[styles.badge, { backgroundColor: palette.highlight }]}>
-          <Text variant="caption" color="check" isStrong>
-            Needs review
-          </Text>
-        </View>
-      )}
+      {receipt.status === 'draft' && <DraftBadge />}
       <Text role="heading" isStrong color={store ? 'ink' : 'inkSoft'} selectable>
         {store || 'No store'}
       </Text>
@@ -66,7 +61,6 @@ export function ReceiptSlip({ receipt }: { receipt: Receipt }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: 'flex-start', borderRadius: RADIUS.thumbnail, paddingHorizontal: SPACING.sm },
   rows: {
     borderTopWidth: StyleSheet.hairlineWidth,
     gap: SPACING.xs,

@@ -7,8 +7,9 @@ import { MAIN_ACTION_STYLE } from '../../ui/bottom-bar';
 import { Button } from '../../ui/button';
 import { showToast } from '../../ui/toast';
 import { rescanReceipt } from '../../workflows/read-receipt';
-import { useInvalidateQueries, useSettings } from '../shared/queries';
+import { useInvalidateQueries } from '../shared/queries';
 import { useServices } from '../shared/services';
+import { useFormFormat } from '../shared/use-form-format';
 import { useAction } from '../shared/use-action';
 import { RescanOfferSheet } from './rescan-offer-sheet';
 
@@ -16,13 +17,13 @@ import { RescanOfferSheet } from './rescan-offer-sheet';
 export function RescanButton({ receipt }: { receipt: Receipt }) {
   const services = useServices();
   const invalidateQueries = useInvalidateQueries();
-  const { dateFormat } = useSettings();
+  const formFormat = useFormFormat();
   const [newReading, setNewReading] = useState<Reading | null>(null);
   const [answeredFieldNames, setAnsweredFieldNames] = useState<OfferedFieldName[]>([]);
 
   function listOffers(reading: Reading) {
     const today = getLocalDay(services.system.getNow());
-    return listRescanOffers(receipt, reading, { dateFormat, today });
+    return listRescanOffers(receipt, reading, { ...formFormat, today });
   }
 
   const rescan = useAction(async () => {

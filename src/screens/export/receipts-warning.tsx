@@ -38,7 +38,7 @@ export function ReceiptsWarning(props: ReceiptsWarningProps) {
     const total = totalMinor === null ? 'No total' : formatMoney(totalMinor, currency);
     return (
       <ListRow
-        label={store || 'Unknown store'}
+        label={store || 'No store'}
         description={`${formatDay(date)} · ${total}`}
         onPress={() => {
           setIsSheetOpen(false);

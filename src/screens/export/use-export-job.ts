@@ -5,6 +5,7 @@ import type { ExternalDirectory } from '../../ports/sharing';
 import type { BuiltExport } from '../../workflows/export/build-export';
 import { exportReceipts } from '../../workflows/export/export-receipts';
 import { useServices } from '../shared/services';
+import { useWakeLock } from '../shared/use-wake-lock';
 
 const BUILD_FAILURE_MESSAGE = 'Export failed — try a smaller range';
 
@@ -23,6 +24,7 @@ export function useExportJob(onExported: (request: ExportRequest) => void) {
   // State is too slow for this: both presses of a double tap can precede the next render.
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
+  useWakeLock(job.state === 'building');
 
   async function startExport(request: ExportRequest, outputDirectory?: ExternalDirectory) {
     if (controllerRef.current) return;

@@ -6,11 +6,13 @@ import { showToast } from '../../ui/toast';
 import { useInvalidateQueries } from '../shared/queries';
 import { useServices } from '../shared/services';
 import { useImportQueue, useImportQueueState } from '../shared/use-import-queue';
+import { useWakeLock } from '../shared/use-wake-lock';
 
 /** Starts the queue, and reloads the screens whenever it has changed receipts. */
 function useRunningImportQueue() {
   const queue = useImportQueue();
-  const { revision } = useImportQueueState();
+  const { revision, unsavedCount, isReading } = useImportQueueState();
+  useWakeLock(unsavedCount > 0 || isReading);
   const invalidateQueries = useInvalidateQueries();
   useEffect(() => {
     void queue.start();

@@ -6,9 +6,10 @@ import { Icon } from '../../ui/icon';
 import { SPACING, useIsLargeText, usePalette } from '../../ui/theme';
 import { Thumbnail } from '../../ui/thumbnail';
 import { Touchable } from '../../ui/touchable';
+import { DRAFT_BADGE_LABEL } from '../shared/draft-badge';
 import { useServices } from '../shared/services';
 import { useFormatters } from '../shared/use-formatters';
-import { DRAFT_BADGE, RowTexts } from './row-texts';
+import { RowTexts } from './row-texts';
 import { SwipeToDelete } from './swipe-to-delete';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -52,7 +53,7 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps) {
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
-        aria-label={[description, categoryName, isDraft && DRAFT_BADGE, matchedLine]
+        aria-label={[description, categoryName, isDraft && DRAFT_BADGE_LABEL, matchedLine]
           .filter(Boolean)
           .join(', ')}
         accessibilityActions={isSelecting ? undefined : ACCESSIBILITY_ACTIONS}

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING, useIsLargeText, usePalette } from '../../ui/theme';
-
-export const DRAFT_BADGE = 'Needs review';
+import { SPACING, useIsLargeText } from '../../ui/theme';
+import { DraftBadge } from '../shared/draft-badge';
 
 interface RowTextsProps {
   title: string;
@@ -14,23 +13,13 @@ interface RowTextsProps {
 
 /** The amount and badge sit beside the title and details, or at large text sizes beneath them. */
 export function RowTexts({ title, details, amount, isDraft, matchedLine }: RowTextsProps) {
-  const palette = usePalette();
   const isLargeText = useIsLargeText();
   const amountText = amount !== null && (
     <Text isStrong isAmount>
       {amount}
     </Text>
   );
-  const badge = isDraft && (
-    <Text
-      variant="caption"
-      color="check"
-      isStrong
-      style={[styles.badge, { backgroundColor: palette.highlight }]}
-    >
-      {DRAFT_BADGE}
-    </Text>
-  );
+  const badge = isDraft && <DraftBadge />;
   return (
     <View style={styles.fill}>
       <View style={styles.line}>
@@ -64,11 +53,4 @@ export function RowTexts({ title, details, amount, isDraft, matchedLine }: RowTe
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   line: { flexDirection: 'row', gap: SPACING.sm },
-  badge: {
-    alignSelf: 'flex-start',
-    borderRadius: RADIUS.thumbnail,
-    overflow: 'hidden',
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: 1,
-  },
 });

@@ -3,7 +3,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../model/search-terms';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useIsLargeText, usePalette } from '../../ui/theme';
+import { INPUT_STYLES } from '../../ui/input-styles';
+import { SPACING, useIsLargeText, usePalette } from '../../ui/theme';
 
 interface SearchFieldProps {
   value: string;
@@ -18,12 +19,15 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
   return (
     <View
       style={[
+        INPUT_STYLES.box,
         styles.box,
-        isFocused && styles.focusedBox,
+        isFocused && INPUT_STYLES.focusedBox,
         { backgroundColor: palette.paper, borderColor },
       ]}
     >
-      <Icon name="magnify" />
+      <View style={styles.icon}>
+        <Icon name="magnify" />
+      </View>
       <TextInput
         aria-label="Search"
         placeholder={isLargeText ? 'Search' : 'Search receipts'}
@@ -37,7 +41,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}
-        style={[styles.input, { color: palette.ink }]}
+        style={[INPUT_STYLES.input, styles.input, { color: palette.ink }]}
       />
       {value !== '' && (
         <IconButton
@@ -52,23 +56,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  box: {
-    alignItems: 'center',
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    flex: 1,
-    flexDirection: 'row',
-    padding: 1,
-    paddingLeft: SPACING.md,
-  },
-  focusedBox: { borderWidth: 2, padding: 0, paddingLeft: SPACING.md - 1 },
-  input: {
-    flex: 1,
-    fontSize: 17,
-    minHeight: MIN_TARGET_SIZE,
-    minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    paddingLeft: SPACING.sm,
-  },
+  box: { flex: 1 },
+  icon: { marginLeft: SPACING.md },
+  input: { paddingLeft: SPACING.sm, paddingRight: 0 },
 });

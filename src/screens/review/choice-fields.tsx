@@ -8,7 +8,7 @@ import { FieldLayout, SelectField } from '../../ui/field';
 import { SPACING } from '../../ui/theme';
 import { CategoryPicker } from '../shared/category-picker';
 import { CurrencyPicker } from '../shared/currency-picker';
-import { useCategories, useSettings } from '../shared/queries';
+import { useCategories } from '../shared/queries';
 import { CandidateChips } from './candidate-chips';
 import { useReceiptField } from './use-receipt-field';
 import type { ReceiptForm } from './use-receipt-form';
@@ -28,7 +28,6 @@ function usePickerState() {
 }
 
 export function CurrencyField({ receiptForm, style }: ChoiceFieldProps) {
-  const { dateFormat } = useSettings();
   const { value, isDoubtful, frameProps, selectValue } = useReceiptField(receiptForm, 'currency');
   const { isOpen, openPicker, closePicker } = usePickerState();
   return (
@@ -37,7 +36,7 @@ export function CurrencyField({ receiptForm, style }: ChoiceFieldProps) {
       {isDoubtful && (
         <CandidateChips
           fieldLabel={frameProps.label}
-          candidates={listFieldCandidates(receiptForm.reading, 'currency', dateFormat)}
+          candidates={listFieldCandidates(receiptForm.reading, 'currency', receiptForm.formFormat)}
           currentValue={value}
           onSelect={(candidate) => selectValue(candidate.value)}
         />

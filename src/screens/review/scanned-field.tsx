@@ -2,7 +2,6 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { listFieldCandidates, type ScannedFieldName } from '../../model/field-candidates';
 import { TextField, type TextFieldProps } from '../../ui/field';
 import { DateField } from '../shared/date-field';
-import { useSettings } from '../shared/queries';
 import { CandidateChips } from './candidate-chips';
 import type { ActiveField } from './use-active-field';
 import { useReceiptField } from './use-receipt-field';
@@ -27,7 +26,6 @@ interface ScannedFieldProps {
 /** A typed field that the scan can fill, with the scan's other values beneath it. */
 export function ScannedField(props: ScannedFieldProps) {
   const { name, receiptForm, activeField, fieldScroll, style } = props;
-  const { dateFormat } = useSettings();
   const { value, isDoubtful, frameProps, handleChange } = useReceiptField(receiptForm, name);
   const Input = name === 'date' ? DateField : TextField;
   const isActive = activeField.name === name;
@@ -56,7 +54,7 @@ export function ScannedField(props: ScannedFieldProps) {
       {(isActive || isDoubtful || value === '') && (
         <CandidateChips
           fieldLabel={frameProps.label}
-          candidates={listFieldCandidates(receiptForm.reading, name, dateFormat)}
+          candidates={listFieldCandidates(receiptForm.reading, name, receiptForm.formFormat)}
           currentValue={value}
           isSingleRow={name === 'store'}
           onSelect={(candidate) => activeField.fillField(name, candidate)}

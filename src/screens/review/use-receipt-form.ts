@@ -13,6 +13,7 @@ import {
 import { findRelatedReceipts, type Review } from '../../workflows/review/load-review';
 import { useSettings } from '../shared/queries';
 import { useServices } from '../shared/services';
+import { useFormFormat } from '../shared/use-form-format';
 
 const LOOKUP_DEBOUNCE_MS = 300;
 const RELATED_QUERY_KEY = ['receipts', 'related'];
@@ -26,10 +27,11 @@ export type ReceiptForm = ReturnType<typeof useReceiptForm>;
 export function useReceiptForm(review: Review) {
   const { receipt, reading } = review;
   const { db, system } = useServices();
-  const { dateFormat, defaultCurrency } = useSettings();
+  const formFormat = useFormFormat();
+  const { defaultCurrency } = useSettings();
   const queryClient = useQueryClient();
   const [today] = useState(() => getLocalDay(system.getNow()));
-  const suggestionContext = { dateFormat, defaultCurrency, today };
+  const suggestionContext = { ...formFormat, defaultCurrency, today };
   const [defaultValues] = useState(() => createFormSuggestion(review, suggestionContext).values);
   // Empty fields are not errors until the user has pressed Save.
   const targetStatusRef = useRef<ReceiptStatus>('draft');
@@ -48,7 +50,7 @@ export function useReceiptForm(review: Review) {
   }
 
   function parseValues(status: ReceiptStatus) {
-    const context = { status, dateFormat, today: getLocalDay(system.getNow()) };
+    const context = { ...formFormat, status, today: getLocalDay(system.getNow()) };
     return parseFormValues(form.state.values, context);
   }
 
@@ -78,6 +80,7 @@ export function useReceiptForm(review: Review) {
 
   return {
     form,
+    formFormat,
     reading,
     suggestion,
     duplicate,

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { JobOptions } from '../../model/progress';
 import { useAction } from './use-action';
+import { useWakeLock } from './use-wake-lock';
 
 /** A long action with progress. `cancel` or unmounting aborts it, which is not an error. */
 export function useJob<Input = void>(
@@ -20,5 +21,6 @@ export function useJob<Input = void>(
       if (!signal.aborted) throw error;
     }
   });
+  useWakeLock(action.isPending);
   return { ...action, fraction, cancel: () => controllerRef.current?.abort() };
 }

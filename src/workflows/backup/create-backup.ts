@@ -13,7 +13,7 @@ import { getSettings } from '../../storage/settings';
 import { discardFiles } from '../../storage/stored-files';
 import type { OutgoingFile } from '../outgoing-files';
 import type { Services } from '../services';
-import { createArchiveOptions } from './archive-options';
+import { createArchiveOptions } from '../../export/archive-options';
 import { BackupDirectory } from './backup-directory';
 import { assertFreeSpace } from '../free-space';
 import { writeManifest } from './manifest';

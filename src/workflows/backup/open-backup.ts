@@ -8,7 +8,7 @@ import { DIRECTORIES } from '../../model/directories';
 import type { PickedFile } from '../../ports/files';
 import { discardFiles } from '../../storage/stored-files';
 import type { Services } from '../services';
-import { createArchiveOptions } from './archive-options';
+import { createArchiveOptions } from '../../export/archive-options';
 import type { BackupDirectory } from './backup-directory';
 import { listRecordFiles, MANIFEST_PATH, recordListSchema, type Manifest } from './backup-format';
 import { InvalidBackupError } from './invalid-backup-error';

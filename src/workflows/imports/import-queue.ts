@@ -54,6 +54,7 @@ class ImportQueue extends QueueStore {
     } catch (error) {
       this.stopOnError(error);
     }
+    this.setState({ isReading: false });
     await this.runExclusively(() => this.services.pdfConverter.terminate());
   }
 
@@ -164,6 +165,7 @@ class ImportQueue extends QueueStore {
         this.setState({ totalCount: 0 });
         return false;
       }
+      this.setState({ isReading: true });
       await this.runJob(pendingImport);
     } else {
       await readInterruptedDraft(this.services, unreadDraftId);

@@ -7,6 +7,8 @@ export interface QueueState {
   unsavedCount: number;
   /** The files that have entered the queue since it was last empty. */
   totalCount: number;
+  /** True from the first waiting file until the queue is empty, stopped or paused. */
+  isReading: boolean;
   isStopped: boolean;
   /** Why the queue stopped itself, in the user's words. */
   stopMessage: string | null;
@@ -21,6 +23,7 @@ export interface QueueState {
 export const INITIAL_QUEUE_STATE: QueueState = {
   unsavedCount: 0,
   totalCount: 0,
+  isReading: false,
   isStopped: false,
   stopMessage: null,
   pageProgress: null,

@@ -2,12 +2,14 @@ import { DIRECTORIES } from '../../model/directories';
 import type { Size } from '../../model/geometry';
 import type { PickedFile } from '../../ports/files';
 import { assertPhotoByteCount, inspectPhoto } from '../../scan/image/inspect-photo';
-import { OCR_MAX_SIDE, renderPreview } from '../../scan/image/render-page';
+import { OCR_MAX_SIDE, renderWholePhoto } from '../../scan/image/render-page';
 import { detachOriginals } from '../../storage/receipt-images';
 import { getReceipt } from '../../storage/receipts';
 import { discardFiles } from '../../storage/stored-files';
 import type { Services } from '../services';
 import { getPageLocks } from './page-locks';
+
+const PREVIEW_MAX_SIDE = 1600;
 
 /** Copies `file` into the app's directory and returns its path. Releases `file` in any case. */
 export async function storeOriginal(
@@ -50,7 +52,11 @@ export async function writeOriginalPreview(
   previewPath: string,
 ): Promise<Size> {
   const { photoBytes } = await loadOriginal(services, originalPath);
-  const { jpeg, width, height } = await renderPreview(services.skia, photoBytes);
+  const { jpeg, width, height } = await renderWholePhoto(
+    services.skia,
+    photoBytes,
+    PREVIEW_MAX_SIDE,
+  );
   await services.files.writeBytes(previewPath, jpeg);
   return { width, height };
 }

@@ -1,7 +1,7 @@
 import { formatDay, getLocalDay } from '../../model/day';
 import type { ScannedFieldName } from '../../model/field-candidates';
 import type { Point } from '../../model/geometry';
-import { formatDecimal } from '../../model/money';
+import { formatDecimal, getDecimalSeparator } from '../../model/money';
 import type { Candidate } from '../../model/reading';
 import type { ReceiptImage } from '../../model/receipt-image';
 import { listTappedLines } from '../../model/tapped-lines';
@@ -28,10 +28,11 @@ export async function readTappedValue(
   const pageText = await getPageText(db, image.id);
   if (!pageText) return null;
   const { dateFormat, defaultCurrency } = await getSettings(db);
+  const decimalSeparator = getDecimalSeparator(system.getLocale().languageTag);
   const context = { dateFormat, defaultCurrency, currency, today: getLocalDay(system.getNow()) };
 
   function formatValue(value: string | number): string {
-    if (typeof value === 'number') return formatDecimal(value, currency);
+    if (typeof value === 'number') return formatDecimal(value, currency, decimalSeparator);
     return name === 'date' ? formatDay(value, dateFormat) : value;
   }
 

@@ -6,7 +6,7 @@ import type { Evidence } from '../maps/evidence';
 import { sumPlane } from '../grid';
 import { createInteriorMeter, type Interior } from './interior';
 import { profileLines, type LineProfile } from './line-profiles';
-import { intersectSides } from '../polygon';
+import { intersectSides } from '../../../model/polygon';
 
 /** The part of a line between two indices of its prefix sums. */
 export interface Segment {

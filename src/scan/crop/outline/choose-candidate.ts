@@ -2,7 +2,7 @@ import { extractCandidateFeatures } from './candidate-features';
 import type { Candidate } from './candidates';
 import type { Evidence } from '../maps/evidence';
 import { computeSoftmax, evaluateNetwork, type Network } from '../network';
-import { clipPolygon, getImageCorners, measureOverlap, type Polygon } from '../polygon';
+import { clipPolygon, getImageCorners, measureOverlap, type Polygon } from '../../../model/polygon';
 
 /** Whatever its rank, no crop may leave out more. The whole photo always qualifies. */
 const MAX_LOST_TEXT_SHARE = 0.03;

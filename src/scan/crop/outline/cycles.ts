@@ -1,6 +1,6 @@
 import type { Point, Size } from '../../../model/geometry';
 import { getSampleIndex, type LineProfile } from './line-profiles';
-import { intersectLines } from '../polygon';
+import { intersectLines } from '../../../model/polygon';
 
 /** A clockwise turn from one line onto another. Four turns that close a cycle make a quad. */
 export interface Turn {

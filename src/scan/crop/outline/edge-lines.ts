@@ -1,7 +1,7 @@
 import type { Size } from '../../../model/geometry';
 import type { EdgePoint } from './edge-points';
 import { fitLine } from './fit-line';
-import type { Line } from '../polygon';
+import type { Line } from '../../../model/polygon';
 
 const MAX_LINE_COUNT = 20;
 const ANGLE_COUNT = 60;

@@ -1,5 +1,5 @@
 import type { Point } from '../../../model/geometry';
-import type { Line } from '../polygon';
+import type { Line } from '../../../model/polygon';
 
 export interface WeightedPoint extends Point {
   weight: number;

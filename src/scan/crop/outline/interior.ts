@@ -1,7 +1,7 @@
 import type { Size } from '../../../model/geometry';
 import type { Evidence } from '../maps/evidence';
 import { BLOCK_SIDE, sumPlane, type Plane } from '../grid';
-import type { Line, Overlap } from '../polygon';
+import type { Line, Overlap } from '../../../model/polygon';
 
 /** What lies inside an outline. `iou` and `lostShare` compare it with the paper map. */
 export interface Interior extends Overlap {

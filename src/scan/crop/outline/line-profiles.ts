@@ -2,7 +2,7 @@ import type { Point } from '../../../model/geometry';
 import type { Evidence } from '../maps/evidence';
 import { BLOCK_SIDE, type Plane } from '../grid';
 import { createRowIntegral } from './interior';
-import { getImageCorners, getSides, type Line } from '../polygon';
+import { getImageCorners, getSides, type Line } from '../../../model/polygon';
 
 export const SIDE_MEASURES = [
   'edge',

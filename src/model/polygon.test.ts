@@ -1,4 +1,4 @@
-import { getFrameCorners } from '../../model/geometry';
+import { getFrameCorners } from './geometry';
 import { isConvexClockwise, measureOverlap } from './polygon';
 
 const createSquare = (left, side) => getFrameCorners({ left, top: 0, width: side, height: side });

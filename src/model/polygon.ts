@@ -1,10 +1,4 @@
-import {
-  getDistance,
-  getFrameCorners,
-  type Point,
-  type Quad,
-  type Size,
-} from '../../model/geometry';
+import { getDistance, getFrameCorners, type Point, type Quad, type Size } from './geometry';
 
 /**
  * The points where `normalX * x + normalY * y = offset`. The normal has unit length and points to
@@ -68,8 +62,11 @@ export function computeArea(polygon: Polygon): number {
   }, 0);
 }
 
-export function isConvexClockwise(quad: Quad): boolean {
-  return getSides(quad).every((side, index) => getSignedDistance(side, quad[(index + 2) % 4]!) > 0);
+/** Whether each side has both other corners more than `minDistance` to its inner side. */
+export function isConvexClockwise(quad: Quad, minDistance = 0): boolean {
+  return getSides(quad).every((side, index) =>
+    [2, 3].every((offset) => getSignedDistance(side, quad[(index + offset) % 4]!) > minDistance),
+  );
 }
 
 function clipToLine(polygon: Polygon, line: Line): Polygon {

@@ -1,5 +1,5 @@
-import type { ReportProgress } from '../../model/progress';
-import type { ArchiveOptions } from '../../ports/archiver';
+import type { ReportProgress } from '../model/progress';
+import type { ArchiveOptions } from '../ports/archiver';
 
 export function createArchiveOptions(
   reportProgress: ReportProgress,

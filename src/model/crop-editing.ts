@@ -1,15 +1,13 @@
-import { mapQuad, rotateCorners, rotatePoint, type Point, type Quad } from './geometry';
+import { mapQuad, rotateUnitQuad, type Point, type Quad } from './geometry';
 import { isConvexClockwise } from './polygon';
 import type { PageCrop } from './receipt-image';
 
-const UNIT_SIZE = { width: 1, height: 1 };
 /** How close a corner may come to a side that it is not on, as a fraction of the photo. */
 const MIN_CORNER_DISTANCE = 0.03;
 
 /** The corners in fractions of the photo as it is displayed: turned by `crop.quarterTurns`. */
 export function getDisplayedCorners({ corners, quarterTurns }: PageCrop): Quad {
-  const turnedCorners = mapQuad(corners, (corner) => rotatePoint(corner, UNIT_SIZE, quarterTurns));
-  return rotateCorners(turnedCorners, quarterTurns);
+  return rotateUnitQuad(corners, quarterTurns);
 }
 
 function clampFraction(value: number): number {
@@ -25,6 +23,6 @@ export function moveCropCorner(crop: PageCrop, cornerIndex: number, target: Poin
   );
   if (!isConvexClockwise(movedCorners, MIN_CORNER_DISTANCE)) return crop;
   const inverseTurns = (4 - crop.quarterTurns) % 4;
-  const corners = getDisplayedCorners({ corners: movedCorners, quarterTurns: inverseTurns });
+  const corners = rotateUnitQuad(movedCorners, inverseTurns);
   return { ...crop, corners };
 }

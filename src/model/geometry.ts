@@ -94,3 +94,9 @@ export function rotateCorners(corners: Quad, quarterTurns: number): Quad {
   if (quarterTurns === 0) return corners;
   return rotateCorners([corners[3], corners[0], corners[1], corners[2]], quarterTurns - 1);
 }
+
+/** `quad`, in fractions of an image, once that image has been turned clockwise by `quarterTurns`. */
+export function rotateUnitQuad(quad: Quad, quarterTurns: number): Quad {
+  const turnCorner = (corner: Point) => rotatePoint(corner, { width: 1, height: 1 }, quarterTurns);
+  return rotateCorners(mapQuad(quad, turnCorner), quarterTurns);
+}

@@ -2,6 +2,7 @@ import { getFrameCorners, type Quad, type Size } from './geometry';
 
 export const MAX_PAGE_COUNT = 5;
 export const STORED_MAX_SIDE = 2000;
+export const OCR_MAX_SIDE = 4000;
 /** A till prints about 42 characters in a row, which get under 10 pixels each below this width. */
 const MIN_LEGIBLE_WIDTH = 400;
 

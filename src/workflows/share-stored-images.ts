@@ -1,8 +1,9 @@
 import { getLocalDay } from '../model/day';
 import { DIRECTORIES } from '../model/directories';
 import { StorageFullError, UserFacingError } from '../model/errors';
+import { OCR_MAX_SIDE } from '../model/receipt-image';
 import type { Ports } from '../ports/ports';
-import { OCR_MAX_SIDE, renderWholePhoto } from '../scan/image/render-page';
+import { renderWholePhoto } from '../scan/image/render-page';
 import { discardFiles } from '../storage/stored-files';
 import { isPdfFile } from './imports/pdf-file';
 import { shareOutgoingFile } from './outgoing-files';

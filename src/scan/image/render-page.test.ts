@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import {
+  addExifOrientation,
   encodeBlankPhoto,
   encodeMarkedPhoto,
   findMarkerRotation,
@@ -73,6 +74,44 @@ test.each([0, 1, 2, 3])('%i quarter turns rotate the page clockwise', async (qua
   const { storedCopy } = await renderRotatedPage(skia, encodeMarkedPhoto(skia), quarterTurns);
 
   expect(findMarkerRotation(skia, storedCopy.jpeg)).toBe(quarterTurns);
+});
+
+describe.each([
+  [6, 1],
+  [3, 2],
+  [8, 3],
+])('with EXIF orientation %i', (orientation, quarterTurns) => {
+  async function encodeTaggedPhoto(uprightBytes) {
+    const { ocrCopy } = await renderRotatedPage(skia, uprightBytes, 4 - quarterTurns);
+    return addExifOrientation(ocrCopy.jpeg, orientation);
+  }
+
+  test('the page is upright', async () => {
+    const { storedCopy } = await renderPage(skia, await encodeTaggedPhoto(encodeMarkedPhoto(skia)));
+
+    expect(findMarkerRotation(skia, storedCopy.jpeg)).toBe(0);
+  });
+
+  test('a requested crop is in fractions of the upright photo', async () => {
+    const photoBytes = await encodeTaggedPhoto(encodeMarkedPhoto(skia));
+    const corners = getFrameCorners({ left: 0, top: 0, width: 0.5, height: 0.5 });
+
+    const { storedCopy } = await renderPage(skia, photoBytes, { corners, quarterTurns: 0 });
+
+    expect(storedCopy).toMatchObject({ width: 150, height: 200 });
+    expect(readBrightness(skia, storedCopy.jpeg, [{ x: 0.5, y: 0.5 }])[0]).toBeLessThan(50);
+  });
+
+  test('the detected crop is that of the upright photo', async () => {
+    const uprightBytes = readFileSync(getSamplePath('cafe'));
+    const expectedCorners = (await renderPage(skia, uprightBytes)).crop.corners;
+
+    const { crop } = await renderPage(skia, await encodeTaggedPhoto(uprightBytes));
+
+    expect(crop.corners).toEqual(
+      expectedCorners.map(({ x, y }) => ({ x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) })),
+    );
+  });
 });
 
 test('a transparent PNG gets a white background', async () => {

@@ -1,19 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import pLimit from 'p-limit';
 import { limitLongSide, type Size } from '../../model/geometry';
-import {
-  isWholePhoto,
-  STORED_MAX_SIDE,
-  WHOLE_PHOTO_CORNERS,
-  type PageCrop,
-} from '../../model/receipt-image';
+import { STORED_MAX_SIDE, WHOLE_PHOTO_CORNERS, type PageCrop } from '../../model/receipt-image';
 import type { SkiaApi } from '../../ports/skia';
-import { addCropMargin } from '../crop/crop-margin';
-import { detectReceiptCorners } from '../crop/detect-corners';
+import { cutPage } from './cut-page';
+import { runStage } from './run-stage';
 import { consumeImage, decodePhoto, getImageSize } from './skia-images';
-import { scaleImage, straightenPhoto } from './transform-image';
+import { scaleImage } from './transform-image';
 
-export const OCR_MAX_SIDE = 4000;
 const STORED_JPEG_QUALITY = 80;
 const OCR_JPEG_QUALITY = 92;
 /** Three times the size that the list shows. */
@@ -38,52 +32,20 @@ function encodeImage(skia: SkiaApi, image: SkImage, quality: number): EncodedIma
   return { ...getImageSize(image), jpeg: image.encodeToBytes(skia.ImageFormat.JPEG, quality) };
 }
 
-function detectCrop(skia: SkiaApi, photo: SkImage): PageCrop {
-  const corners = detectReceiptCorners(skia, photo);
-  return {
-    corners: corners ? addCropMargin(corners, getImageSize(photo)) : WHOLE_PHOTO_CORNERS,
-    quarterTurns: 0,
-  };
-}
-
-/** Skia works on the JavaScript thread, so touches and rendering get a turn before each stage. */
-async function runStage<Result>(stage: () => Result): Promise<Result> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
-  return stage();
-}
-
 function encodeScaledImage(skia: SkiaApi, image: SkImage, size: Size): EncodedImage {
   return consumeImage(scaleImage(skia, image, size), (scaledImage) =>
     encodeImage(skia, scaledImage, STORED_JPEG_QUALITY),
   );
 }
 
-function isIdentityCrop(photo: SkImage, { corners, quarterTurns }: PageCrop): boolean {
-  const isWithinLimit = Math.max(photo.width(), photo.height()) <= OCR_MAX_SIDE;
-  return isWithinLimit && quarterTurns === 0 && isWholePhoto(corners);
-}
-
-/** The caller must dispose of `page`. */
-async function cutPage(skia: SkiaApi, photoBytes: Uint8Array, requestedCrop?: PageCrop) {
-  const photo = await runStage(() => decodePhoto(skia, photoBytes));
-  let page: SkImage | undefined;
-  try {
-    const crop = requestedCrop ?? (await runStage(() => detectCrop(skia, photo)));
-    page = isIdentityCrop(photo, crop)
-      ? photo
-      : await runStage(() => straightenPhoto(skia, photo, crop, OCR_MAX_SIDE));
-    return { crop, page };
-  } finally {
-    if (page !== photo) photo.dispose();
-  }
-}
-
 function encodeStoredImages(skia: SkiaApi, page: SkImage) {
-  const storedSize = limitLongSide(getImageSize(page), STORED_MAX_SIDE);
-  return consumeImage(scaleImage(skia, page, storedSize), (storedImage) => ({
+  const encodeCopies = (storedImage: SkImage) => ({
     storedCopy: encodeImage(skia, storedImage, STORED_JPEG_QUALITY),
     thumbnail: encodeScaledImage(skia, storedImage, THUMBNAIL_SIZE),
-  }));
+  });
+  if (Math.max(page.width(), page.height()) <= STORED_MAX_SIDE) return encodeCopies(page);
+  const storedSize = limitLongSide(getImageSize(page), STORED_MAX_SIDE);
+  return consumeImage(scaleImage(skia, page, storedSize), encodeCopies);
 }
 
 /**

@@ -1,8 +1,9 @@
 import { DIRECTORIES } from '../../model/directories';
 import type { Size } from '../../model/geometry';
+import { OCR_MAX_SIDE } from '../../model/receipt-image';
 import type { PickedFile } from '../../ports/files';
 import { assertPhotoByteCount, inspectPhoto } from '../../scan/image/inspect-photo';
-import { OCR_MAX_SIDE, renderWholePhoto } from '../../scan/image/render-page';
+import { renderWholePhoto } from '../../scan/image/render-page';
 import { detachOriginals } from '../../storage/receipt-images';
 import { getReceipt } from '../../storage/receipts';
 import { discardFiles } from '../../storage/stored-files';

@@ -1,5 +1,5 @@
 import type { PageViewport, PDFPageProxy } from 'pdfjs-dist';
-import { STORED_MAX_SIDE } from '../model/receipt-image';
+import { OCR_MAX_SIDE, STORED_MAX_SIDE } from '../model/receipt-image';
 import type { PageText } from '../model/recognized-text';
 import { joinRunsIntoLines, type TextRun } from './text-lines';
 
@@ -8,14 +8,13 @@ type TextItem = Extract<TextContent['items'][number], { str: string }>;
 
 /** A narrow page is rendered larger than it is stored, so that OCR can still read a scan of it. */
 const MIN_SHORT_SIDE = 1000;
-const MAX_LONG_SIDE = 4000;
 
 /** Maps the page to pixels, with the page's own rotation applied. */
 export function getPageViewport(page: PDFPageProxy): PageViewport {
   const { width, height } = page.getViewport({ scale: 1 });
   const longSide = Math.max(width, height);
   const scale = Math.max(STORED_MAX_SIDE / longSide, MIN_SHORT_SIDE / Math.min(width, height));
-  return page.getViewport({ scale: Math.min(scale, MAX_LONG_SIDE / longSide) });
+  return page.getViewport({ scale: Math.min(scale, OCR_MAX_SIDE / longSide) });
 }
 
 /** Reads the stream by hand: `getTextContent` iterates it asynchronously, which WebKit lacks. */

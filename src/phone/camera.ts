@@ -1,12 +1,12 @@
 import { Linking, Platform } from 'react-native';
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
 import { PermissionDeniedError, StorageFullError, UserFacingError } from '../model/errors';
+import { OCR_MAX_SIDE } from '../model/receipt-image';
 import type { Camera } from '../ports/camera';
 import type { PickedFile } from '../ports/files';
 import { getErrorCode } from './error-code';
 import { encodePath } from './file-uris';
 
-const MAX_SIDE = 4000;
 /** Android's photo picker throws above `MediaStore.getPickImagesMaxLimit()`. */
 const MAX_PICK_COUNT = Platform.OS === 'android' ? 100 : Infinity;
 /** On Android 9 and older, the picker returns the user's own gallery file, which must stay. */
@@ -20,8 +20,8 @@ function getPickerOptions() {
     mediaType: 'photo',
     forceJpg: true,
     compressImageQuality: 0.92,
-    compressImageMaxWidth: MAX_SIDE,
-    compressImageMaxHeight: MAX_SIDE,
+    compressImageMaxWidth: OCR_MAX_SIDE,
+    compressImageMaxHeight: OCR_MAX_SIDE,
   } as const;
 }
 

@@ -53,6 +53,29 @@ test.each([
   });
 });
 
+test.each([
+  ['Portland, OR 97201 / Total  $9.00', 'CAD', 'USD'],
+  ['Subtotal  $8.00 / HST  $1.04 / Total  $9.04', 'USD', 'CAD'],
+  ['CVR 00000000 / Total  9,00 kr', 'SEK', 'DKK'],
+])('"%s" is a doubtful %s, the default, and offers %s', (rows, defaultCurrency, alternative) => {
+  expect(readRows(rows, { defaultCurrency }).currency).toMatchObject({
+    value: defaultCurrency,
+    isDoubtful: true,
+    alternatives: [{ value: alternative }],
+  });
+});
+
+test.each([
+  ['Portland, OR 97201 / 10:42 PST / Total  $9.00', 'USD'],
+  ['Portland, OR 97201 / Total  CAD $9.00', 'CAD'],
+  ['Terminal ID 12345 / Total  $9.00', 'CAD'],
+])('"%s" is the default currency %s without doubt', (rows, defaultCurrency) => {
+  expect(readRows(rows, { defaultCurrency }).currency).toMatchObject({
+    value: defaultCurrency,
+    isDoubtful: false,
+  });
+});
+
 test('one stray sign among many prices is ignored', () => {
   const rows = `${'Nails  1.00 / '.repeat(8)}Glue  1.00 € / Total  9.00`;
   expect(readRows(rows).currency).toBeNull();

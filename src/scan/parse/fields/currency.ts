@@ -16,7 +16,7 @@ const FIRST_TOTAL_WEIGHT = 6;
 /** OCR makes signs out of specks, so among many prices one sign is not enough. */
 const MIN_WEIGHT = 1.5;
 const MIN_WEIGHT_PER_PRICE = 0.25;
-/** The confidence in the likeliest currency for a sign that the default currency does not use. */
+/** The confidence in a currency that only a shared sign names. It is below `THRESHOLDS.trust`. */
 const GUESS_CONFIDENCE = 0.6;
 
 function hasMoneyLabel({ keywords }: KeywordRow): boolean {
@@ -67,9 +67,23 @@ function findCluedCurrencies(rows: KeywordRow[]): string[] {
   return Object.entries(COUNTRY_CLUES).flatMap(([code, clue]) => (clue.test(text) ? [code] : []));
 }
 
+/** The currency of another country that the text indicates and that shares the default's sign. */
+function findForeignCurrency(
+  votes: Vote[],
+  cluedCurrencies: string[],
+  defaultCurrency: string,
+): string | undefined {
+  if (cluedCurrencies.includes(defaultCurrency)) return undefined;
+  const sharedVotes = votes.filter(({ currencies }) => currencies.includes(defaultCurrency));
+  return cluedCurrencies.find((code) =>
+    sharedVotes.some(({ currencies }) => currencies.includes(code)),
+  );
+}
+
 /**
  * The printed currency, by a vote of all signs and codes. A sign that several currencies share
- * means one whose code is printed, else the default currency, else the likeliest.
+ * means one whose code is printed, else the default currency, else the likeliest. The default
+ * currency is doubtful on a receipt from another country with the same sign.
  */
 export function readCurrency(
   rows: KeywordRow[],
@@ -94,13 +108,26 @@ export function readCurrency(
     ? [defaultCurrency, ...namedCurrencies]
     : [...namedCurrencies, defaultCurrency];
   const weightSum = votes.reduce((sum, { weight }) => sum + weight, 0);
+  const foreignCurrency = namedCurrencies.includes(defaultCurrency)
+    ? undefined
+    : findForeignCurrency(votes, cluedCurrencies, defaultCurrency);
   const candidates = tallyVotes(votes, [...knownCurrencies, ...cluedCurrencies])
     .filter(({ weight }) => weight >= minWeight)
-    .map(({ currency, weight, row }) => {
+    .flatMap(({ currency, weight, row }) => {
+      const createCandidate = (value: string, confidence: number) => ({
+        value,
+        source: createSourceLine(row),
+        probability: (weight / weightSum) * confidence,
+      });
+      if (currency === defaultCurrency && foreignCurrency) {
+        return [
+          createCandidate(currency, GUESS_CONFIDENCE),
+          createCandidate(foreignCurrency, 1 - GUESS_CONFIDENCE),
+        ];
+      }
       // Outside the few places with their own pound, `£` has one meaning.
       const isGuess = !knownCurrencies.includes(currency) && currency !== 'GBP';
-      const probability = (weight / weightSum) * (isGuess ? GUESS_CONFIDENCE : 1);
-      return { value: currency, source: createSourceLine(row), probability };
+      return [createCandidate(currency, isGuess ? GUESS_CONFIDENCE : 1)];
     });
   return createFieldReading(candidates, THRESHOLDS);
 }

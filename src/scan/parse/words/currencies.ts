@@ -57,8 +57,13 @@ export const DISTINCTIVE_CODES = new Set(
   ),
 );
 
+const US_STATE_CODES =
+  `al ak az ar ca co ct dc de fl ga hi id il in ia ks ky la me md ma mi mn ms mo
+  mt ne nv nh nj nm ny nc nd oh ok or pa ri sc sd tn tx ut vt va wa wv wi wy`.split(/\s+/);
+
 /** Folded text that tells which country's dollar, krone or yen a shared sign means. */
 export const COUNTRY_CLUES: Record<string, RegExp> = {
+  USD: new RegExp(`[a-z], ?(?:${US_STATE_CODES.join('|')})[.,]? \\d{5}\\b|\\bunited states\\b`),
   CAD: /\b(?:hst|pst|qst|tps|tvq|canada|[a-z]\d[a-z] \d[a-z]\d)\b|\.ca\b/,
   AUD: /\b(?:abn|a\.b\.n|australia|nsw|qld|pty)\b|\.au\b/,
   NZD: /\b(?:new zealand|nz|auckland|christchurch)\b/,

@@ -62,22 +62,28 @@ function tallyVotes(votes: Vote[], preferences: string[]) {
   return [...tallies.values()].sort((a, b) => b.weight - a.weight);
 }
 
+/** In the order of their first clues, so a seller's address precedes the customer's. */
 function findCluedCurrencies(rows: KeywordRow[]): string[] {
   const text = rows.map(({ foldedText }) => foldedText).join('\n');
-  return Object.entries(COUNTRY_CLUES).flatMap(([code, clue]) => (clue.test(text) ? [code] : []));
+  return Object.entries(COUNTRY_CLUES)
+    .map(([code, clue]) => ({ code, offset: text.search(clue) }))
+    .filter(({ offset }) => offset >= 0)
+    .sort((a, b) => a.offset - b.offset)
+    .map(({ code }) => code);
 }
 
-/** The currency of another country that the text indicates and that shares the default's sign. */
+/** The first clued currency with the default currency's sign, unless it is the default. */
 function findForeignCurrency(
   votes: Vote[],
   cluedCurrencies: string[],
   defaultCurrency: string,
 ): string | undefined {
-  if (cluedCurrencies.includes(defaultCurrency)) return undefined;
-  const sharedVotes = votes.filter(({ currencies }) => currencies.includes(defaultCurrency));
-  return cluedCurrencies.find((code) =>
-    sharedVotes.some(({ currencies }) => currencies.includes(code)),
+  const currency = cluedCurrencies.find((code) =>
+    votes.some(
+      ({ currencies }) => currencies.includes(code) && currencies.includes(defaultCurrency),
+    ),
   );
+  return currency === defaultCurrency ? undefined : currency;
 }
 
 /**
@@ -102,7 +108,7 @@ export function readCurrency(
   const cluedCurrencies = findCluedCurrencies(rows);
   // A receipt from the user's own country may name another dollar for an equivalent.
   const isDomestic =
-    cluedCurrencies.includes(defaultCurrency) &&
+    cluedCurrencies[0] === defaultCurrency &&
     !votes.some(({ currencies, row }) => currencies.length === 1 && hasMoneyLabel(row));
   const knownCurrencies = isDomestic
     ? [defaultCurrency, ...namedCurrencies]

@@ -57,14 +57,19 @@ export const DISTINCTIVE_CODES = new Set(
   ),
 );
 
-const US_STATE_CODES =
-  `al ak az ar ca co ct dc de fl ga hi id il in ia ks ky la me md ma mi mn ms mo
-  mt ne nv nh nj nm ny nc nd oh ok or pa ri sc sd tn tx ut vt va wa wv wi wy`.split(/\s+/);
+const US_STATE_CODE = `al ak az ar ca co ct dc de fl ga hi id il in ia ks ky la me md ma mi mn ms mo
+  mt ne nv nh nj nm ny nc nd [o0]h [o0]k [o0]r pa ri sc sd tn tx ut vt va wa wv wi wy`.replace(
+  /\s+/g,
+  '|',
+);
+/** The end of a city name. Without a comma, `ID` is an identifier and not Idaho. */
+const CITY_END = '[a-z](?:, ?|[.; ]{1,2}(?!id))';
 
 /** Folded text that tells which country's dollar, krone or yen a shared sign means. */
 export const COUNTRY_CLUES: Record<string, RegExp> = {
-  USD: new RegExp(`[a-z], ?(?:${US_STATE_CODES.join('|')})[.,]? \\d{5}\\b|\\bunited states\\b`),
-  CAD: /\b(?:hst|pst|qst|tps|tvq|canada|[a-z]\d[a-z] \d[a-z]\d)\b|\.ca\b/,
+  USD: new RegExp(`${CITY_END}(?:${US_STATE_CODE})[., ]{1,2}\\d{5}\\b|\\bunited states\\b`),
+  // PST is also a time zone, so it counts only before a rate or an amount.
+  CAD: /\b(?:hst|qst|tps|tvq|canada|[a-z]\d[a-z] \d[a-z]\d)\b|\bpst[^a-z\n]*\d[%.,]|\.ca\b/,
   AUD: /\b(?:abn|a\.b\.n|australia|nsw|qld|pty)\b|\.au\b/,
   NZD: /\b(?:new zealand|nz|auckland|christchurch)\b/,
   SGD: /\b(?:singapore|pte)\b|\.sg\b/,

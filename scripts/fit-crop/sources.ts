@@ -6,7 +6,7 @@ import type { SkiaApi } from '../../src/ports/skia';
 import type { Pixels } from '../../src/scan/crop/grid';
 import { getImageCorners } from '../../src/model/polygon';
 import { getSampleSize, readResizedPixels } from '../../src/scan/crop/sample-pixels';
-import { decodePhoto } from '../../src/scan/image/skia-images';
+import { decodePhoto, getImageSize } from '../../src/scan/image/skia-images';
 
 /** A real image that scenes are made from. Coordinates are in `pixels`. */
 export interface Source {
@@ -38,7 +38,7 @@ function isFilledWithPaper({ width, height, rgba }: Pixels, textLines: Quad[]): 
 
 export function loadSource(skia: SkiaApi, row: Row): Source {
   const photo = decodePhoto(skia, readFileSync(row.image));
-  const photoSize = { width: photo.width(), height: photo.height() };
+  const photoSize = getImageSize(photo);
   const sampleSize = getSampleSize(photoSize);
   const size = limitLongSide(photoSize, 2 * Math.max(sampleSize.width, sampleSize.height));
   const pixels = readResizedPixels(skia, photo, size);

@@ -6,6 +6,7 @@ import { proposeDates } from './fields/date';
 import { proposeStores } from './fields/store';
 import { buildRows } from './layout/build-rows';
 import { isAmountOnly } from './layout/group-rows';
+import type { Row } from './layout/row';
 import type { ParseContext } from './parse-context';
 import { scoreEvidence } from './scoring/evidence';
 import { findKeywords, hasConcept } from './tokens/keywords';
@@ -17,8 +18,8 @@ const ALTERNATIVE_AMOUNT_OFFSETS = [-0.6, 0.6];
 const CONFIRMED_SCORE = 16;
 const MIN_SCORE_GAIN = 4;
 
-function readLayout(pages: PageText[], { defaultCurrency }: ParseContext, amountOffset: number) {
-  const keywordRows = findKeywords(buildRows(pages, amountOffset));
+function readLayout(printedRows: Row[], { defaultCurrency }: ParseContext) {
+  const keywordRows = findKeywords(printedRows);
   // The currency comes first, because its decimals decide what `1,280` means.
   const currency = readCurrency(keywordRows, defaultCurrency);
   const amountCurrency = currency?.value ?? defaultCurrency;
@@ -40,9 +41,11 @@ function hasUnpairedRow(rows: TokenRow[]): boolean {
 
 /** The rows as they stand, unless they only add up with the amount column moved by a row. */
 function chooseLayout(pages: PageText[], context: ParseContext) {
-  const layout = readLayout(pages, context, 0);
+  const layout = readLayout(buildRows(pages), context);
   if (layout.score >= CONFIRMED_SCORE || !hasUnpairedRow(layout.rows)) return layout;
-  return ALTERNATIVE_AMOUNT_OFFSETS.map((offset) => readLayout(pages, context, offset))
+  return ALTERNATIVE_AMOUNT_OFFSETS.map((offset) => buildRows(pages, offset))
+    .filter((rows) => rows.some(({ text }, index) => text !== layout.rows[index]?.text))
+    .map((rows) => readLayout(rows, context))
     .filter(({ score }) => score >= layout.score + MIN_SCORE_GAIN)
     .reduce((best, other) => (other.score > best.score ? other : best), layout);
 }

@@ -1,3 +1,4 @@
+import { computeMedian } from '../../../model/median';
 import type { LabelledAmount } from './label-amounts';
 import { PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';
 
@@ -14,9 +15,8 @@ const LARGE_AMOUNT_ROLES: Partial<Record<Role, Role>> = {
 export function relabelBySize(amounts: LabelledAmount[]): LabelledAmount[] {
   const billValues = amounts
     .filter(({ role, form, value }) => form === 'exact' && value > 0 && BILL_ROLES.includes(role))
-    .map(({ value }) => value)
-    .sort((a, b) => a - b);
-  const typicalBill = billValues[Math.floor(billValues.length / 2)] ?? Infinity;
+    .map(({ value }) => value);
+  const typicalBill = computeMedian(billValues, Infinity);
   const largestValue = amounts
     .filter(({ form, role }) => form === 'exact' && !PAYMENT_ROLES.includes(role))
     .reduce((largest, { value }) => Math.max(largest, value), 0);

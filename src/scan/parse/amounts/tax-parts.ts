@@ -45,10 +45,11 @@ export function listTaxSums(parts: LabelledAmount[]): TaxSum[] {
   const groups = [...splitIntoBlocks(parts), distinctParts].flatMap((group) => {
     // The largest may be the printed sum of the others, and a repaired number may be no amount.
     const largestValue = Math.max(...group.map(({ value }) => value));
+    const largestPart = group.find(({ value }) => value === largestValue);
     return [
       group,
       group.filter(({ form }) => form !== 'repaired'),
-      group.filter((part) => part !== group.find(({ value }) => value === largestValue)),
+      group.filter((part) => part !== largestPart),
     ];
   });
   return [...groups, parts]

@@ -1,4 +1,5 @@
 import { createPrintedPage, ROW_HEIGHT } from '../../../../test/fixtures/printed-text';
+import { rotateAroundOrigin } from '../../../model/geometry';
 import { buildRows } from './build-rows';
 
 const RECEIPT = `
@@ -31,10 +32,7 @@ test('labels and amounts from separate blocks are joined', () => {
 
 test.each([-20, -6, 9, 90, 180, 270])('rows are rebuilt on a page rotated by %i°', (degrees) => {
   const angle = (degrees * Math.PI) / 180;
-  const page = createPrintedPage(RECEIPT, ({ x, y }) => ({
-    x: x * Math.cos(angle) - y * Math.sin(angle),
-    y: x * Math.sin(angle) + y * Math.cos(angle),
-  }));
+  const page = createPrintedPage(RECEIPT, (point) => rotateAroundOrigin(point, angle));
   expect(listRowTexts(page)).toEqual(EXPECTED_ROWS);
 });
 

@@ -22,6 +22,10 @@ function findMentions({ name, page }: NameOnPage, text: string) {
   );
 }
 
+function isMentionedInAddress(subject: NameOnPage, text: string): boolean {
+  return findMentions(subject, createTextKey(text)).some(({ isAddress }) => isAddress);
+}
+
 function countMentions(subject: NameOnPage, text: string): number {
   return findMentions(subject, text).filter(
     ({ isAddress, segment }) => !isAddress || hasConcept(segment.keywords, 'legalSuffix'),
@@ -92,10 +96,7 @@ function isTown(subject: NameOnPage): boolean {
 function isFollowedByPlace(subject: NameOnPage): boolean {
   const { segment, end } = subject.name.lastLine;
   const textAfter = segment.row.foldedText.slice(end, segment.end);
-  return (
-    /^(?:,|\s[-@|])\s/.test(textAfter) &&
-    findMentions(subject, createTextKey(textAfter)).some(({ isAddress }) => isAddress)
-  );
+  return /^(?:,|\s[-@|])\s/.test(textAfter) && isMentionedInAddress(subject, textAfter);
 }
 
 export function isMisspellingOf(key: string, rightKey: string): boolean {
@@ -169,9 +170,7 @@ export const findMentionEvidence = defineFeatures<NameOnPage>('store', {
     (subject) =>
       subject.name.lines.length > 1 &&
       countMentions(subject, subject.name.key) === 0 &&
-      findMentions(subject, createTextKey(subject.name.lastLine.text)).some(
-        ({ isAddress }) => isAddress,
-      ),
+      isMentionedInAddress(subject, subject.name.lastLine.text),
   ],
   beforePlace: [2.5, isFollowedByPlace],
   lacksFirstLetters: [-1.5, lacksFirstLetters],

@@ -1,3 +1,4 @@
+import { computeMedian } from '../../../model/median';
 import { createTextKey } from '../layout/normalize-text';
 import { hasConcept } from '../tokens/keywords';
 import { isAddressLine, isStreetLine, isWebAddress } from './line-kinds';
@@ -17,16 +18,13 @@ const LEADING_NAME_COUNT = 6;
 /** A till roll is narrower than this many characters, and an invoice is wider. */
 const MIN_INVOICE_WIDTH = 70;
 
-function getMedian(values: number[]): number {
-  return values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 1;
-}
-
 /** `plainNames` are the single lines that are not an address, a phone number or the like. */
 export function summarizePage(segments: Segment[], plainNames: Name[], domainNames: Name[]) {
   const left = Math.min(...segments.map((segment) => segment.left));
   const right = Math.max(...segments.map((segment) => segment.right));
-  const characterWidth = getMedian(
+  const characterWidth = computeMedian(
     segments.map((line) => (line.right - line.left) / line.foldedText.length),
+    1,
   );
   const wordNames = plainNames.filter(({ foldedText }) =>
     /[a-z]{3}|[a-z] ?[&.] ?[a-z]|[^ -~]{2}/.test(foldedText),
@@ -41,7 +39,10 @@ export function summarizePage(segments: Segment[], plainNames: Name[], domainNam
   return {
     firstPriceRowIndex,
     isInItemList,
-    medianHeight: getMedian(segments.map(({ height }) => height)),
+    medianHeight: computeMedian(
+      segments.map(({ height }) => height),
+      1,
+    ),
     centerX: (left + right) / 2,
     width: right - left,
     isInvoiceWide: right - left > MIN_INVOICE_WIDTH * characterWidth,
